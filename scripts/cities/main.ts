@@ -1,0 +1,17 @@
+import { writeFileSync } from 'node:fs';
+import { getCountryName } from './country-names.ts';
+import { encodeCityData } from './encode-city-data.ts';
+import { readPlaces } from './read-places.ts';
+import { selectPlaces } from './select-places.ts';
+
+const CITIES_FILE = new URL('../../src/domain/cities/cities.generated.json', import.meta.url);
+const COUNTRY_NAMES_FILE = new URL('../../src/text/country-names.generated.json', import.meta.url);
+
+const places = readPlaces();
+const listedPlaces = selectPlaces(places, new Map());
+const countryCodes = [...new Set(listedPlaces.map(({ country }) => country))].sort();
+const countryNames = Object.fromEntries(countryCodes.map((code) => [code, getCountryName(code)]));
+
+writeFileSync(CITIES_FILE, `${JSON.stringify(encodeCityData(listedPlaces))}\n`);
+writeFileSync(COUNTRY_NAMES_FILE, `${JSON.stringify(countryNames)}\n`);
+console.log(`Wrote ${listedPlaces.length} of ${places.length} places, in ${countryCodes.length} countries`);
