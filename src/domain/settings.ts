@@ -4,24 +4,20 @@ import { METRICS, type Metric } from './forecast/metric.ts';
 import { PERMISSIONS } from './ports.ts';
 import { BEST_VERDICT_MIN_SCORE } from './sky-color/outlook.ts';
 import type { EventKind } from './sun/sun-event.ts';
+import { createValidItemsSchema } from './valid-items-schema.ts';
 
 export const MAX_SAVED_CITIES = 8;
 export const THRESHOLD_STEP = 5;
 const DEFAULT_THRESHOLD = 70;
 
 const ThresholdSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(100));
-const OptionalCitySchema = v.fallback(v.nullable(CitySchema), null);
-const SavedCitiesSchema = v.pipe(
-  v.array(OptionalCitySchema),
-  v.transform((cities) => cities.filter((city) => city !== null)),
-);
 
 /** Each field has its own fallback, so that one invalid stored value does not reset the others. */
 export const SettingsSchema = v.object({
   selectedCityId: v.fallback(v.nullable(v.string()), null),
   /** A copy of the bundled record, so that opening the app does not load the city list. */
-  selectedCity: OptionalCitySchema,
-  savedCities: v.fallback(SavedCitiesSchema, []),
+  selectedCity: v.fallback(v.nullable(CitySchema), null),
+  savedCities: v.fallback(createValidItemsSchema(CitySchema), []),
   sunriseAlertOn: v.fallback(v.boolean(), false),
   sunsetAlertOn: v.fallback(v.boolean(), false),
   nightBeforeNoticeOn: v.fallback(v.boolean(), false),

@@ -3,12 +3,11 @@ import type { City } from '../cities/city.ts';
 import type { EventKind } from '../sun/sun-event.ts';
 import { computeSunTimes } from '../sun/sun-times.ts';
 import type { Instant } from '../time/instant.ts';
-import { addDays, getMidnight, listDates, type LocalDate } from '../time/local-date.ts';
-import { extendOffsets, toInstant, type UtcOffsets } from '../time/utc-offsets.ts';
+import { addDays, listDates, type LocalDate } from '../time/local-date.ts';
+import { extendOffsets, toLocalDate, type UtcOffsets } from '../time/utc-offsets.ts';
 import { getZoneOffsets } from '../time/zone-table.ts';
-import type { EventWeather } from '../weather/event-weather.ts';
-import type { ForecastSnapshot } from '../weather/forecast-snapshot.ts';
-import { buildEventForecast, type EventForecast } from './event-forecast.ts';
+import { getSnapshotEnd, type ForecastSnapshot } from '../weather/forecast-snapshot.ts';
+import { buildEventForecast, isUpcoming, type EventForecast } from './event-forecast.ts';
 
 /** A null event does not occur on that date (polar day or night). */
 export interface ForecastDay {
@@ -32,10 +31,12 @@ export interface CityForecast {
 /** Prefers the backend's offsets, so that an outdated app stays right after a change of zone rules. */
 export function resolveUtcOffsets(city: City, snapshot: ForecastSnapshot | null): UtcOffsets {
   const bundledOffsets = getZoneOffsets(city.timeZone);
-  const lastDate = snapshot?.dates.at(-1);
-  if (!snapshot?.utcOffsets || !lastDate) return bundledOffsets;
-  const snapshotEnd = toInstant(getMidnight(addDays(lastDate, 1)), snapshot.utcOffsets);
-  return extendOffsets(snapshot.utcOffsets, snapshotEnd, bundledOffsets);
+  if (!snapshot?.utcOffsets) return bundledOffsets;
+  return extendOffsets(snapshot.utcOffsets, getSnapshotEnd(snapshot, snapshot.utcOffsets), bundledOffsets);
+}
+
+export function getCityDate(city: City, snapshot: ForecastSnapshot | null, now: Instant): LocalDate {
+  return toLocalDate(now, resolveUtcOffsets(city, snapshot));
 }
 
 export function buildCityForecast(
@@ -61,9 +62,12 @@ export function buildCityForecast(
   };
 }
 
-/** Lists the events from yesterday onward in chronological order. */
-export function listEvents({ yesterday, days }: CityForecast): EventForecast[] {
-  return [yesterday, ...days].flatMap((day) => [day.sunrise, day.sunset]).filter((event) => event !== null);
+/** Lists the events whose shooting window has not ended, in chronological order. */
+export function listUpcomingEvents({ yesterday, days }: CityForecast, now: Instant): EventForecast[] {
+  return [yesterday, ...days]
+    .flatMap((day) => [day.sunrise, day.sunset])
+    .filter((event) => event !== null)
+    .filter((event) => isUpcoming(event, now));
 }
 
 function readSnapshotDay({ cityId, events }: ForecastSnapshot, date: LocalDate): ForecastDay {
@@ -79,8 +83,7 @@ function computeUnscoredDay(city: City, date: LocalDate, offsets: UtcOffsets): F
   const buildEvent = (kind: EventKind): EventForecast | null => {
     const time = sunTimes[kind];
     if (time === null) return null;
-    const weather: EventWeather = { date, kind, time, conditions: null, details: null };
-    return buildEventForecast(city.id, weather);
+    return buildEventForecast(city.id, { date, kind, time, conditions: null, details: null });
   };
   return { date, sunrise: buildEvent('sunrise'), sunset: buildEvent('sunset') };
 }

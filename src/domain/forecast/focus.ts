@@ -1,7 +1,7 @@
 import type { EventKind } from '../sun/sun-event.ts';
 import type { Instant } from '../time/instant.ts';
 import type { LocalDate } from '../time/local-date.ts';
-import { listEvents, type CityForecast, type ForecastDay } from './city-forecast.ts';
+import { listUpcomingEvents, type CityForecast, type ForecastDay } from './city-forecast.ts';
 import { isUpcoming, type EventForecast } from './event-forecast.ts';
 
 export interface EventKey {
@@ -26,13 +26,16 @@ export interface Focus {
 /** A `selection` whose shooting window has ended is ignored. */
 export function getFocus(forecast: CityForecast, now: Instant, selection: EventKey | null = null): Focus {
   const defaultSlot = findNextSlot(forecast, now < forecast.solarNoon ? 'sunrise' : 'sunset', now);
-  const primary = (selection && findUpcomingSlot(forecast, selection, now)) ?? defaultSlot;
+  const upcomingEvents = listUpcomingEvents(forecast, now);
+  const selected = upcomingEvents.find(
+    ({ date, kind }) => date === selection?.date && kind === selection.kind,
+  );
+  const primary = selected ? { date: selected.date, kind: selected.kind, event: selected } : defaultSlot;
   const secondary = findNextSlot(forecast, primary.kind === 'sunrise' ? 'sunset' : 'sunrise', now);
-  const nextEvent = listEvents(forecast).find((event) => isUpcoming(event, now));
   return {
     primary,
     secondary,
-    isSecondaryNext: secondary.event === nextEvent,
+    isSecondaryNext: secondary.event === upcomingEvents[0],
     isSelected: primary.event !== defaultSlot.event,
   };
 }
@@ -54,9 +57,4 @@ function findNextDay(
   // "No sunrise today" must not hide the first sunrise of the season on the evening before it.
   const precedesFirstSunrise = kind === 'sunrise' && now >= solarNoon && tomorrow.sunrise !== null;
   return precedesFirstSunrise ? tomorrow : today;
-}
-
-function findUpcomingSlot(forecast: CityForecast, { date, kind }: EventKey, now: Instant): EventSlot | null {
-  const event = listEvents(forecast).find((candidate) => candidate.date === date && candidate.kind === kind);
-  return event && isUpcoming(event, now) ? { date, kind, event } : null;
 }

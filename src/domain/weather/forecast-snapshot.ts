@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { InstantSchema } from '../time/instant.ts';
-import { LocalDateSchema } from '../time/local-date.ts';
-import { UtcOffsetsSchema } from '../time/utc-offsets.ts';
+import { DAY_MS, InstantSchema, type Instant } from '../time/instant.ts';
+import { getMidnight, LocalDateSchema } from '../time/local-date.ts';
+import { toInstant, UtcOffsetsSchema, type UtcOffsets } from '../time/utc-offsets.ts';
 import { CelsiusSchema, EventWeatherSchema, NonNegativeSchema, PercentSchema } from './event-weather.ts';
 
 export const ForecastSnapshotSchema = v.object({
@@ -18,7 +18,19 @@ export const ForecastSnapshotSchema = v.object({
   currentCloudPct: v.nullable(PercentSchema),
   currentVisKm: v.nullable(NonNegativeSchema),
   /** The dates that the response covers. An event missing on one of them does not occur. */
-  dates: v.array(LocalDateSchema),
+  dates: v.pipe(v.array(LocalDateSchema), v.nonEmpty()),
   events: v.array(EventWeatherSchema),
 });
 export type ForecastSnapshot = v.InferOutput<typeof ForecastSnapshotSchema>;
+
+/** The midnight that ends the last date of the snapshot. */
+export function getSnapshotEnd({ dates }: ForecastSnapshot, offsets: UtcOffsets): Instant {
+  return toInstant(Math.max(...dates.map(getMidnight)) + DAY_MS, offsets);
+}
+
+export function findSnapshot(
+  snapshots: readonly ForecastSnapshot[],
+  cityId: string,
+): ForecastSnapshot | null {
+  return snapshots.find((snapshot) => snapshot.cityId === cityId) ?? null;
+}

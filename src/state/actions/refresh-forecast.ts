@@ -1,0 +1,82 @@
+import { MAX_FORECAST_DAYS } from '../../domain/api/response-schema.ts';
+import type { City } from '../../domain/cities/city.ts';
+import { MINUTE_MS } from '../../domain/time/instant.ts';
+import { findSnapshot, type ForecastSnapshot } from '../../domain/weather/forecast-snapshot.ts';
+import { needsRefresh } from '../../domain/weather/freshness.ts';
+import { FETCH_FAILURE_TOASTS } from '../../text/toasts.ts';
+import type { App } from '../app.ts';
+import { IDLE_REFRESH_STATUS, refreshStatusByCityAtom, type RefreshStatus } from '../atoms/forecast.ts';
+import { nowAtom } from '../atoms/now.ts';
+import { selectedCityAtom } from '../atoms/settings.ts';
+import { snapshotsAtom } from '../atoms/stored.ts';
+import { saveState } from '../storage/save-state.ts';
+import { pruneCache } from './prune-cache.ts';
+import { rebuildAlerts } from './rebuild-alerts.ts';
+import { showToast } from './show-toast.ts';
+
+const RETRY_BACKOFF_MS = 5 * MINUTE_MS;
+
+/**
+ * - 'manual': the user asked. It always sends a request.
+ * - 'open': the app, a city or the connection became available. It refreshes stale or failed data.
+ * - 'poll': time passed or a screen appeared. As 'open', but it backs off after a failure.
+ */
+export type RefreshTrigger = 'manual' | 'open' | 'poll';
+
+export function isRefreshDue(app: App, city: City, trigger: RefreshTrigger): boolean {
+  if (trigger === 'manual') return true;
+  const now = app.ports.clock.now();
+  const { failure } = getRefreshStatus(app, city);
+  if (failure) return trigger === 'open' || Math.abs(now - failure.failedAt) >= RETRY_BACKOFF_MS;
+  return needsRefresh(findSnapshot(app.store.get(snapshotsAtom), city.id), now);
+}
+
+/** Fetches and stores the forecast of `city`. Concurrent calls for one city share a request. */
+export function refreshForecast(app: App, city: City, trigger: RefreshTrigger): Promise<void> {
+  const request = app.forecastRequests.get(city.id) ?? { completion: runRefresh(app, city), isManual: false };
+  request.isManual ||= trigger === 'manual';
+  app.forecastRequests.set(city.id, request);
+  return request.completion;
+}
+
+async function runRefresh(app: App, city: City): Promise<void> {
+  const { store, ports, cacheVersion } = app;
+  const previousFailure = getRefreshStatus(app, city).failure;
+  setRefreshStatus(app, city, { isRefreshing: true, failure: previousFailure });
+
+  const result = await ports.weather.fetchForecast(city, MAX_FORECAST_DAYS);
+  if (app.cacheVersion !== cacheVersion) return;
+
+  const isManual = app.forecastRequests.get(city.id)?.isManual;
+  app.forecastRequests.delete(city.id);
+  const isSelected = store.get(selectedCityAtom)?.id === city.id;
+  const now = ports.clock.now();
+  store.set(nowAtom, now);
+
+  if (result.ok) {
+    cacheSnapshot(app, result.value);
+    setRefreshStatus(app, city, IDLE_REFRESH_STATUS);
+  } else {
+    setRefreshStatus(app, city, { isRefreshing: false, failure: { reason: result.reason, failedAt: now } });
+    if (isSelected && (isManual || !previousFailure)) showToast(app, FETCH_FAILURE_TOASTS[result.reason]);
+  }
+
+  if (isSelected) await rebuildAlerts(app);
+  await saveState(app);
+}
+
+function cacheSnapshot(app: App, snapshot: ForecastSnapshot): void {
+  app.store.set(snapshotsAtom, (snapshots) => [
+    ...snapshots.filter(({ cityId }) => cityId !== snapshot.cityId),
+    snapshot,
+  ]);
+  pruneCache(app);
+}
+
+function getRefreshStatus({ store }: App, city: City): RefreshStatus {
+  return store.get(refreshStatusByCityAtom)[city.id] ?? IDLE_REFRESH_STATUS;
+}
+
+function setRefreshStatus({ store }: App, city: City, status: RefreshStatus): void {
+  store.set(refreshStatusByCityAtom, (statuses) => ({ ...statuses, [city.id]: status }));
+}
