@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './scripts/chromium.ts';
+
+/** Differs from the ports of `npm run dev`, so that both can run at once. */
+const PORT = '8788';
+const LOCAL_URL = `http://127.0.0.1:${PORT}`;
+const { BASE_URL, CI } = process.env;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(CI),
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL: BASE_URL ?? LOCAL_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    launchOptions: getChromiumLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: BASE_URL
+    ? undefined
+    : {
+        command: 'npm run build:web -- dev && npx tsx dev/fixture-server.ts dev/dist',
+        env: { PORT, HOST: '127.0.0.1' },
+        url: `${LOCAL_URL}/health`,
+        timeout: 600_000,
+      },
+});
