@@ -4,13 +4,13 @@ import { getChromiumLaunchOptions } from './scripts/chromium.ts';
 /** Differs from the ports of `npm run dev`, so that both can run at once. */
 const PORT = '8788';
 const LOCAL_URL = `http://127.0.0.1:${PORT}`;
-const { BASE_URL, CI } = process.env;
+const BASE_URL = process.env.BASE_URL;
 
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  forbidOnly: Boolean(CI),
+  forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 10_000 },
