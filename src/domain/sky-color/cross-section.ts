@@ -1,6 +1,7 @@
 import type { CloudLayers } from '../weather/event-weather.ts';
+import { computeTransmission, MIN_VISIBLE_COVER_PCT, type CanvasLayer } from './factors.ts';
 import { isSunwardDistance } from './light-path.ts';
-import type { CanvasLayer, SkyColorInput, SkyColorOutlook } from './outlook.ts';
+import type { SkyColorInput, SkyColorOutlook } from './outlook.ts';
 
 export type CloudLayer = keyof CloudLayers;
 
@@ -11,6 +12,7 @@ export interface CloudPosition {
 
 export interface CrossSectionCloud extends CloudPosition {
   coverPct: number;
+  /** True for mid and high cloud when the verdict gives colour a chance. */
   isLit: boolean;
 }
 
@@ -23,26 +25,45 @@ export interface CrossSectionRay {
 
 export interface CrossSection {
   clouds: CrossSectionCloud[];
-  /** Null when there is no cloud to light. */
+  /** Null when there is no cloud to light, or no light path data to draw the ray through. */
   ray: CrossSectionRay | null;
 }
 
 const CLOUD_LAYERS: readonly CloudLayer[] = ['low', 'mid', 'high'];
 
 export function buildCrossSection(input: SkyColorInput, outlook: SkyColorOutlook): CrossSection {
-  const hasColor = outlook.verdict === 'best' || outlook.verdict === 'some';
-  const clouds = [{ distanceKm: 0, cloud: input.cloud }, ...input.lightPath]
-    .flatMap(({ distanceKm, cloud }) =>
-      CLOUD_LAYERS.map((layer) => ({
-        distanceKm,
-        layer,
-        coverPct: cloud[layer],
-        isLit: hasColor && layer !== 'low',
-      })),
-    )
-    .filter(({ coverPct }) => coverPct >= 5);
-  if (outlook.canvasLayer === null) return { clouds, ray: null };
-  const isBlocked = !hasColor && outlook.limitingFactor === 'lightPath';
-  const blockedAt = (isBlocked && clouds.find(({ distanceKm }) => isSunwardDistance(distanceKm))) || null;
-  return { clouds, ray: { targetLayer: outlook.canvasLayer, blockedAt } };
+  const { verdict, canvasLayer, hasLightPath, pathState } = outlook;
+  const clouds = listVisibleClouds(input, verdict === 'best' || verdict === 'some');
+  if (canvasLayer === null || !hasLightPath) return { clouds, ray: null };
+  const blockedAt = pathState === 'blocked' ? findBlockingCloud(clouds, canvasLayer) : null;
+  return { clouds, ray: { targetLayer: canvasLayer, blockedAt } };
+}
+
+function listVisibleClouds(input: SkyColorInput, hasColor: boolean): CrossSectionCloud[] {
+  const points = [{ distanceKm: 0, cloud: input.cloud }, ...input.lightPath];
+  return points.flatMap(({ distanceKm, cloud }) =>
+    CLOUD_LAYERS.filter((layer) => cloud[layer] >= MIN_VISIBLE_COVER_PCT).map((layer) => ({
+      distanceKm,
+      layer,
+      coverPct: cloud[layer],
+      isLit: hasColor && layer !== 'low',
+    })),
+  );
+}
+
+/** The sunward cloud that transmits least. A tie takes the nearest, which has most weight in the score. */
+function findBlockingCloud(
+  clouds: readonly CrossSectionCloud[],
+  targetLayer: CanvasLayer,
+): CloudPosition | null {
+  let position: CloudPosition | null = null;
+  let minTransmission = 1;
+  for (const { distanceKm, layer, coverPct } of clouds) {
+    const transmission = computeTransmission(layer, coverPct, targetLayer);
+    if (isSunwardDistance(distanceKm) && transmission < minTransmission) {
+      position = { distanceKm, layer };
+      minTransmission = transmission;
+    }
+  }
+  return position;
 }

@@ -9,6 +9,9 @@ type WeightsByDistanceKm = Readonly<Partial<Record<number, number>>>;
 const LOCAL_WEIGHTS: WeightsByDistanceKm = { 0: 1, 50: 1 };
 const SUNWARD_WEIGHTS: WeightsByDistanceKm = { 150: 5, 250: 3, 400: 2 };
 
+const TYPICAL_COVER_PCT = 30;
+const LOCAL_COVER_PERSISTENCE = 0.75;
+
 export function isSunwardDistance(distanceKm: number): boolean {
   return distanceKm in SUNWARD_WEIGHTS;
 }
@@ -21,6 +24,15 @@ export function computeLocalCloud(overhead: CloudLayers, lightPath: readonly Lig
 /** The mean cover that sunlight crosses to reach that sky, or null when no such point is present. */
 export function computeSunwardCloud(lightPath: readonly LightPathPoint[]): CloudLayers | null {
   return computeMeanCloud(lightPath, SUNWARD_WEIGHTS);
+}
+
+/** The fallback for a missing light path. Assuming a clear path instead would overrate every cloud deck. */
+export function estimateSunwardCloud({ low, mid, high }: CloudLayers): CloudLayers {
+  return { low: estimateSunwardCover(low), mid: estimateSunwardCover(mid), high: estimateSunwardCover(high) };
+}
+
+function estimateSunwardCover(localCoverPct: number): number {
+  return TYPICAL_COVER_PCT + LOCAL_COVER_PERSISTENCE * (localCoverPct - TYPICAL_COVER_PCT);
 }
 
 function computeMeanCloud(

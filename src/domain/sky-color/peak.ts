@@ -3,7 +3,8 @@ import type { Coordinates } from '../cities/city.ts';
 import { findAltitudeCrossing } from '../sun/sun-altitude.ts';
 import type { SunEvent } from '../sun/sun-event.ts';
 import { DAY_MS, roundToMinute, type TimeRange } from '../time/instant.ts';
-import type { CanvasLayer, SkyColorOutlook } from './outlook.ts';
+import type { CanvasLayer } from './factors.ts';
+import type { SkyColorOutlook } from './outlook.ts';
 
 const HALF_DAY_MS = DAY_MS / 2;
 
