@@ -1,4 +1,6 @@
-import type { SunEvent } from '../domain/sun/sun-event.ts';
+import type { CityForecast } from '../domain/forecast/city-forecast.ts';
+import type { EventSlot } from '../domain/forecast/focus.ts';
+import type { EventKind, SunEvent } from '../domain/sun/sun-event.ts';
 import type { LocalDate } from '../domain/time/local-date.ts';
 import { toLocalDate, type UtcOffsets } from '../domain/time/utc-offsets.ts';
 import { formatRelativeDay } from './date.ts';
@@ -18,4 +20,17 @@ export function formatEventDay(event: SunEvent, today: LocalDate, offsets: UtcOf
 /** "Sunset today". */
 export function formatEventName(event: SunEvent, today: LocalDate, offsets: UtcOffsets): string {
   return `${EVENT_LABELS[event.kind]} ${formatEventDay(event, today, offsets)}`;
+}
+
+/** "No sunrise". */
+export function formatAbsentEvent(kind: EventKind): string {
+  return `No ${kind}`;
+}
+
+/** "Sunset today" or "No sunset today". */
+export function formatSlotName({ date, kind, event }: EventSlot, { days, utcOffsets }: CityForecast): string {
+  const today = days[0].date;
+  return event
+    ? formatEventName(event, today, utcOffsets)
+    : `${formatAbsentEvent(kind)} ${formatRelativeDay(date, today)}`;
 }

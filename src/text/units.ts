@@ -21,3 +21,7 @@ export function formatDistance(km: number, unit: DistanceUnit): string {
 export function formatSpeed(kph: number, unit: DistanceUnit): string {
   return `${Math.round(convertKm(kph, unit))} ${unit === 'km' ? 'km/h' : 'mph'}`;
 }
+
+export function formatPercent(percent: number): string {
+  return `${Math.round(percent)}%`;
+}

@@ -62,6 +62,10 @@ export function buildCityForecast(
   };
 }
 
+export function hasWeatherFor({ snapshot }: CityForecast, date: LocalDate): boolean {
+  return snapshot?.dates.includes(date) ?? false;
+}
+
 /** Lists the events whose shooting window has not ended, in chronological order. */
 export function listUpcomingEvents({ yesterday, days }: CityForecast, now: Instant): EventForecast[] {
   return [yesterday, ...days]

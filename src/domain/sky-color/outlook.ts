@@ -65,7 +65,7 @@ function isCloudless({ low, mid, high }: CloudLayers): boolean {
   return Math.max(low, mid, high) < MIN_VISIBLE_COVER_PCT;
 }
 
-function classifyScore(score: number): SkyColorVerdict {
+export function classifyScore(score: number): SkyColorVerdict {
   if (score >= BEST_VERDICT_MIN_SCORE) return 'best';
   return score >= SOME_VERDICT_MIN_SCORE ? 'some' : 'little';
 }

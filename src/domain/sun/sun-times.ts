@@ -1,4 +1,4 @@
-import { getPosition, getTimes } from 'suncalc';
+import { getPosition, getTimes, type SunTimes as SolarDay } from 'suncalc';
 import type { Coordinates } from '../cities/city.ts';
 import { HOUR_MS, roundToMinute, type Instant } from '../time/instant.ts';
 import { getMidnight, type LocalDate } from '../time/local-date.ts';
@@ -12,10 +12,18 @@ export interface SunTimes {
   sunset: Instant | null;
 }
 
-export function computeExactSunTimes(point: Coordinates, date: LocalDate, offsets: UtcOffsets): SunTimes {
+function computeSolarDay(point: Coordinates, date: LocalDate, offsets: UtcOffsets): SolarDay {
   // Noon on the city's clock selects the right solar day even where the zone is a day off its longitude.
   const localNoon = toInstant(getMidnight(date) + 12 * HOUR_MS, offsets);
-  const { sunrise, solarNoon, sunset } = getTimes(new Date(localNoon), point.lat, point.lon);
+  return getTimes(new Date(localNoon), point.lat, point.lon);
+}
+
+export function isPolarNight(point: Coordinates, date: LocalDate, offsets: UtcOffsets): boolean {
+  return computeSolarDay(point, date, offsets).alwaysDown === true;
+}
+
+export function computeExactSunTimes(point: Coordinates, date: LocalDate, offsets: UtcOffsets): SunTimes {
+  const { sunrise, solarNoon, sunset } = computeSolarDay(point, date, offsets);
   return {
     sunrise: sunrise?.getTime() ?? null,
     transit: solarNoon.getTime(),

@@ -9,11 +9,7 @@ export function needsRefresh(snapshot: ForecastSnapshot | null, now: Instant): b
   return snapshot === null || Math.abs(now - snapshot.fetchedAt) >= REFRESH_AGE_MS;
 }
 
-export function areCurrentConditionsStale({ fetchedAt }: ForecastSnapshot, now: Instant): boolean {
+/** Whether data is too old to be displayed as current, or without its age. */
+export function isStale(fetchedAt: Instant, now: Instant): boolean {
   return now - fetchedAt > STALE_AGE_MS;
-}
-
-/** Whether the provider's data is old enough for its age to be displayed. */
-export function isSourceDataStale({ sourceFetchedAt }: ForecastSnapshot, now: Instant): boolean {
-  return sourceFetchedAt !== null && now - sourceFetchedAt > STALE_AGE_MS;
 }

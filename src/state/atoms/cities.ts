@@ -5,7 +5,7 @@ import { compareCities } from '../../domain/forecast/comparison.ts';
 import { findSnapshot } from '../../domain/weather/forecast-snapshot.ts';
 import type { CityCatalog } from '../city-catalog.ts';
 import { nowAtom, quarterHourAtom } from './now.ts';
-import { alertMetricAtom, savedCitiesAtom } from './settings.ts';
+import { alertMetricAtom, savedCitiesAtom, selectedCityAtom } from './settings.ts';
 import { snapshotsAtom } from './stored.ts';
 
 export const cityCatalogAtom = atom<CityCatalog | 'loading' | 'failed'>('loading');
@@ -22,3 +22,9 @@ const savedForecastsAtom = atom((get) =>
 export const comparisonAtom = atom((get) =>
   compareCities(get(savedForecastsAtom), get(alertMetricAtom), get(nowAtom)),
 );
+
+/** The selected city, unless it is already listed among the saved ones. */
+export const unsavedSelectedCityAtom = atom((get) => {
+  const city = get(selectedCityAtom);
+  return get(savedCitiesAtom).some(({ id }) => id === city?.id) ? null : city;
+});

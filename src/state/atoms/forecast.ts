@@ -1,9 +1,10 @@
 import { atom } from 'jotai/vanilla';
-import { buildCityForecast, getCityDate } from '../../domain/forecast/city-forecast.ts';
+import { buildCityForecast, getCityDate, hasWeatherFor } from '../../domain/forecast/city-forecast.ts';
 import type { EventKey } from '../../domain/forecast/focus.ts';
 import type { FetchFailure } from '../../domain/ports.ts';
 import type { Instant } from '../../domain/time/instant.ts';
 import { findSnapshot } from '../../domain/weather/forecast-snapshot.ts';
+import { needsRefresh } from '../../domain/weather/freshness.ts';
 import { nowAtom } from './now.ts';
 import { selectedCityAtom } from './settings.ts';
 import { historyDaysAtom, snapshotsAtom } from './stored.ts';
@@ -38,6 +39,13 @@ export const cityForecastAtom = atom((get) => {
   const city = get(selectedCityAtom);
   const date = get(cityDateAtom);
   return city && date ? buildCityForecast(city, get(snapshotAtom), date) : null;
+});
+
+/** Whether there is no weather for today and a refresh that has not yet failed is due or running. */
+export const isAwaitingForecastAtom = atom((get) => {
+  const forecast = get(cityForecastAtom);
+  if (!forecast || hasWeatherFor(forecast, forecast.days[0].date)) return false;
+  return needsRefresh(forecast.snapshot, get(nowAtom)) && get(refreshStatusAtom).failure === null;
 });
 
 /** The event that the user has brought into the focus position. */

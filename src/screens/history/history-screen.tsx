@@ -1,0 +1,58 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { historyRowsAtom, historyStatusAtom } from '../../state/atoms/history.ts';
+import { selectedCityAtom } from '../../state/atoms/settings.ts';
+import {
+  describeHistoryChart,
+  formatHistoryFailure,
+  formatHistorySubtitle,
+  HISTORY_TEXT,
+} from '../../text/history.ts';
+import { SCREEN_TITLES } from '../../text/shell.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { HistoryChart } from '../../ui/graphics/history-chart.tsx';
+import { Card } from '../../ui/layout/card.tsx';
+import { Column, Columns } from '../../ui/layout/columns.tsx';
+import { Screen, ScreenTitle, useContentStyle } from '../../ui/layout/screen.tsx';
+import { usePullToRefresh } from '../shell/use-pull-to-refresh.tsx';
+import { useScreenShown } from '../shell/use-screen-shown.ts';
+import { SourceNotice, WeatherCredit } from '../shell/weather-credit.tsx';
+import { HistoryList } from './history-list.tsx';
+
+export function HistoryScreen(): ReactNode {
+  const city = useAtomValue(selectedCityAtom);
+  const rows = useAtomValue(historyRowsAtom);
+  const status = useAtomValue(historyStatusAtom);
+  const contentStyle = useContentStyle(2);
+  const refreshControl = usePullToRefresh();
+  useScreenShown('history');
+  if (!city) return null;
+
+  return (
+    <Screen>
+      <ScrollView testID="history" contentContainerStyle={contentStyle} refreshControl={refreshControl}>
+        <ScreenTitle
+          title={SCREEN_TITLES.history}
+          detail={status === 'loading' ? HISTORY_TEXT.loading : formatHistorySubtitle(city.name, rows)}
+        />
+        <Columns>
+          <Column>
+            {status !== 'idle' && status !== 'loading' && (
+              <Banner icon="offline" title={formatHistoryFailure(status)} />
+            )}
+            <Card>
+              <HistoryChart rows={rows} description={describeHistoryChart(rows)} />
+            </Card>
+          </Column>
+          <Column>
+            <HistoryList rows={rows} />
+          </Column>
+        </Columns>
+        <WeatherCredit>
+          <SourceNotice />
+        </WeatherCredit>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { requestExactAlarms } from '../../state/actions/notification-access.ts';
+import { alertStatusAtom, needsExactAlarmsAtom } from '../../state/atoms/alerts.ts';
+import { cityForecastAtom } from '../../state/atoms/forecast.ts';
+import { clockFormatAtom } from '../../state/atoms/settings.ts';
+import { formatAlertStatus, formatCoverage } from '../../text/alert-status.ts';
+import { SETTINGS_TEXT } from '../../text/settings.ts';
+import { Button } from '../../ui/controls/button.tsx';
+import { ListRow } from '../../ui/controls/list-row.tsx';
+import { Card, Divider } from '../../ui/layout/card.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useApp } from '../shell/app-provider.tsx';
+
+export function AlertStatusCard(): ReactNode {
+  const status = useAtomValue(alertStatusAtom);
+  const forecast = useAtomValue(cityForecastAtom);
+  const clockFormat = useAtomValue(clockFormatAtom);
+  const needsExactAlarms = useAtomValue(needsExactAlarmsAtom);
+  if (!forecast) return null;
+
+  const format = { utcOffsets: forecast.utcOffsets, clockFormat };
+  return (
+    <Card testID="alert-status" aria-live="polite" isFullBleed>
+      {status.type !== 'inactive' && (
+        <>
+          <ListRow icon="coverage" {...formatCoverage(status.coveredUntil, format)} />
+          <Divider />
+        </>
+      )}
+      <ListRow
+        icon={status.type === 'scheduled' ? 'alert' : 'alertOff'}
+        {...formatAlertStatus(status, forecast.days[0].date, format)}
+      />
+      {needsExactAlarms && <ExactAlarmWarning />}
+    </Card>
+  );
+}
+
+function ExactAlarmWarning(): ReactNode {
+  const app = useApp();
+  return (
+    <>
+      <Divider />
+      <ListRow icon="info" title={SETTINGS_TEXT.lateAlerts} detail={SETTINGS_TEXT.lateAlertsDetail} />
+      <View style={styles.action}>
+        <Button
+          variant="primary"
+          label={SETTINGS_TEXT.allowExactAlarms}
+          onPress={() => void requestExactAlarms(app)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

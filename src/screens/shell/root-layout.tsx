@@ -1,0 +1,38 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { hasSelectedCityAtom } from '../../state/atoms/settings.ts';
+import { isLoadedAtom } from '../../state/atoms/stored.ts';
+import { colors } from '../../ui/tokens.ts';
+import { ToastHost } from './toast-host.tsx';
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page, card: colors.page, border: colors.line },
+};
+
+export function RootLayout(): ReactNode {
+  const isLoaded = useAtomValue(isLoadedAtom);
+  const hasSelectedCity = useAtomValue(hasSelectedCityAtom);
+  if (!isLoaded) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={THEME}>
+        <StatusBar style="light" />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={hasSelectedCity}>
+            <Stack.Screen name="(tabs)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!hasSelectedCity}>
+            <Stack.Screen name="welcome" />
+            <Stack.Screen name="choose-city" />
+          </Stack.Protected>
+        </Stack>
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,40 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { toastAtom } from '../../state/atoms/toast.ts';
+import { BROWSER_TEXT_SCALE } from '../../ui/browser-text-scale';
+import { Icon } from '../../ui/icon.tsx';
+import { colors, FONT_FAMILY, fontWeights, sizes, spacing, typography } from '../../ui/tokens.ts';
+
+export function ToastHost(): ReactNode {
+  const latestToast = useAtomValue(toastAtom);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    // The message is the id, so that a repeat replaces the visible toast instead of stacking on it.
+    if (latestToast) toast(latestToast.message, { id: latestToast.message });
+  }, [latestToast]);
+
+  return (
+    <Toaster
+      theme="dark"
+      position="bottom-center"
+      offset={insets.bottom + sizes.tabBar + spacing.sm}
+      icons={{ info: <Icon name="info" /> }}
+      toastOptions={{ style: styles.toast, titleStyle: styles.title }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.edge },
+  title: {
+    color: colors.text,
+    fontFamily: FONT_FAMILY,
+    fontWeight: fontWeights.medium,
+    fontSize: typography.body.size * BROWSER_TEXT_SCALE,
+    lineHeight: typography.body.lineHeight * BROWSER_TEXT_SCALE,
+  },
+});
