@@ -16,13 +16,8 @@ interface ServerOptions {
 
 /** Resolves to the URL to open. SIGTERM or SIGINT ends the process after the requests in flight. */
 export async function startServer(app: Hono, { port, host, webDirectory }: ServerOptions): Promise<string> {
-  if (webDirectory) {
-    const webApp = createWebApp(webDirectory);
-    // With app.route, the web app's wildcards would match API paths too, which disables hono's fast path.
-    app.notFound(({ req, env }) => webApp.fetch(req.raw, env));
-  }
-
-  const server = createServer(getRequestListener(app.fetch)).listen(port, host);
+  const handleRequest = webDirectory ? combineApps(app, createWebApp(webDirectory)) : app.fetch;
+  const server = createServer(getRequestListener(handleRequest)).listen(port, host);
   await once(server, 'listening');
 
   function shutDown(): void {
@@ -34,4 +29,15 @@ export async function startServer(app: Hono, { port, host, webDirectory }: Serve
 
   const hostname = host && isIPv6(host) ? `[${host}]` : (host ?? 'localhost');
   return `http://${hostname}:${(server.address() as AddressInfo).port}`;
+}
+
+function combineApps(api: Hono, webApp: Hono): Hono['fetch'] {
+  // With api.route, the web app's wildcards would match API paths too, which disables hono's fast path.
+  api.notFound(({ req, env }) => webApp.fetch(req.raw, env));
+  return (request, env) => (isHistoryScreenRequest(request) ? webApp : api).fetch(request, env);
+}
+
+/** The History screen and the history endpoint have the same path. */
+function isHistoryScreenRequest(request: Request): boolean {
+  return request.url.endsWith('/history') && (request.headers.get('accept') ?? '').includes('text/html');
 }
