@@ -1,16 +1,14 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseForecastResponse } from '../src/domain/api/parse-response.ts';
 import { findNearestCity, listLargestCities } from '../src/domain/cities/city-catalog.ts';
-import { buildCityForecast, listEvents } from '../src/domain/forecast/city-forecast.ts';
-import { isUpcoming } from '../src/domain/forecast/event-forecast.ts';
+import { buildCityForecast, getCityDate, listUpcomingEvents } from '../src/domain/forecast/city-forecast.ts';
 import { BANDS, getBand } from '../src/domain/scores/band.ts';
 import { SKY_COLOR_VERDICTS } from '../src/domain/sky-color/outlook.ts';
-import { toLocalDate } from '../src/domain/time/utc-offsets.ts';
 import { createFixtureApp } from './fixture-app.ts';
 
 const LISBON = findNearestCity({ lat: 38.72, lon: -9.14 });
-const NON_POLAR_CITIES = listLargestCities(100_000).filter((city) => Math.abs(city.lat) < 65);
+const NON_POLAR_CITIES = listLargestCities(Infinity).filter((city) => Math.abs(city.lat) < 65);
 
 const cityArbitrary = fc.nat(NON_POLAR_CITIES.length - 1).map((index) => NON_POLAR_CITIES[index]);
 const instantArbitrary = fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2030, 0) });
@@ -25,8 +23,8 @@ async function fetchSnapshot(city, now) {
 function assertForAnyWeek(assertEvents) {
   const property = fc.asyncProperty(cityArbitrary, instantArbitrary, async (city, now) => {
     const snapshot = await fetchSnapshot(city, now);
-    const forecast = buildCityForecast(city, snapshot, toLocalDate(now, snapshot.utcOffsets));
-    assertEvents(listEvents(forecast).filter((event) => isUpcoming(event, now)));
+    const forecast = buildCityForecast(city, snapshot, getCityDate(city, snapshot, now));
+    assertEvents(listUpcomingEvents(forecast, now));
   });
   return fc.assert(property, { seed: 1, numRuns: 100, endOnFailure: true });
 }

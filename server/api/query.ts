@@ -2,15 +2,11 @@ import * as v from 'valibot';
 import { MAX_FORECAST_DAYS, type HistoryResponse } from '../../src/domain/api/response-schema.ts';
 import { findNearestCity } from '../../src/domain/cities/city-catalog.ts';
 import { CitySchema, type City } from '../../src/domain/cities/city.ts';
+import { getCityDate } from '../../src/domain/forecast/city-forecast.ts';
 import type { Instant } from '../../src/domain/time/instant.ts';
 import { listHistoryDates } from '../../src/domain/weather/history-day.ts';
 import { ApiError } from './api-error.ts';
-import {
-  buildForecastResponse,
-  buildHistoryResponse,
-  getCityDate,
-  type ResponseInput,
-} from './response-body.ts';
+import { buildForecastResponse, buildHistoryResponse, type ResponseInput } from './response-body.ts';
 
 type QueryParameters = Record<string, string | undefined>;
 
@@ -42,7 +38,7 @@ export function parseForecastQuery(parameters: QueryParameters): Query {
 
 export function parseHistoryQuery(parameters: QueryParameters, now: Instant): Query {
   const city = matchCity(parameters);
-  const dates = listHistoryDates(getCityDate(city, now));
+  const dates = listHistoryDates(getCityDate(city, null, now));
   const date = parseParameter(
     parameters,
     'dt',

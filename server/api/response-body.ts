@@ -1,10 +1,11 @@
 import type { ForecastResponse, HistoryResponse } from '../../src/domain/api/response-schema.ts';
 import type { City } from '../../src/domain/cities/city.ts';
+import { getCityDate } from '../../src/domain/forecast/city-forecast.ts';
 import { getShootingWindow } from '../../src/domain/sun/sun-event.ts';
 import { computeSunTimes } from '../../src/domain/sun/sun-times.ts';
 import type { Instant } from '../../src/domain/time/instant.ts';
 import { addDays, getMidnight, listDates, type LocalDate } from '../../src/domain/time/local-date.ts';
-import { sliceOffsets, toInstant, toLocalDate, type UtcOffsets } from '../../src/domain/time/utc-offsets.ts';
+import { sliceOffsets, toInstant, type UtcOffsets } from '../../src/domain/time/utc-offsets.ts';
 import { getZoneOffsets } from '../../src/domain/time/zone-table.ts';
 import { getPeriodStart, QUARTER_HOUR_MS } from '../period.ts';
 import { PAST_DAY_COUNT, type WeatherSource } from '../sources/source.ts';
@@ -19,13 +20,9 @@ export interface ResponseInput {
   now: Instant;
 }
 
-export function getCityDate(city: City, now: Instant): LocalDate {
-  return toLocalDate(now, getZoneOffsets(city.timeZone));
-}
-
 export function buildForecastResponse(input: ResponseInput, dayCount: number): ForecastResponse {
   const { city, weather, now } = input;
-  const today = getCityDate(city, now);
+  const today = getCityDate(city, null, now);
   const yesterday = addDays(today, -1);
   const { forecast, ...metadata } = buildDays(input, today, dayCount);
   const previousday = hasUpcomingSunset(city, yesterday, now)
@@ -40,7 +37,7 @@ export function buildHistoryResponse(input: ResponseInput, date: LocalDate): His
 
 function buildDays(input: ResponseInput, firstDate: LocalDate, dayCount: number): HistoryResponse {
   const { city, weather, source, now } = input;
-  const firstOffsetsDate = addDays(getCityDate(city, now), -PAST_DAY_COUNT);
+  const firstOffsetsDate = addDays(getCityDate(city, null, now), -PAST_DAY_COUNT);
   return {
     forecast: {
       forecastday: listDates(firstDate, dayCount).map((date) => buildResponseDay(city, date, weather)),
