@@ -1,5 +1,5 @@
 import { concurrently } from 'concurrently';
-import { OFFLINE_ENV, providePublicDirectory, REPOSITORY_ROOT } from '../scripts/expo-cli.ts';
+import { EXPO_CLI_ENV, providePublicDirectory, REPOSITORY_ROOT } from '../scripts/expo-cli.ts';
 
 const APP_PORT = 8081;
 /** The port that src/adapters/backend-url.ts expects in development. */
@@ -16,8 +16,9 @@ const { result } = concurrently(
     {
       command: `expo start --port ${APP_PORT} dev`,
       env: {
-        ...OFFLINE_ENV,
-        ...process.env,
+        ...EXPO_CLI_ENV,
+        // The dev server cannot serve a lazy chunk from outside its project root.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_PUBLIC_FOLDER: providePublicDirectory(import.meta.dirname),
       },
     },

@@ -5,10 +5,16 @@ import path from 'node:path';
 export const REPOSITORY_ROOT = path.dirname(import.meta.dirname);
 
 const EXPO_CLI_PATH = path.join(REPOSITORY_ROOT, 'node_modules/expo/bin/cli');
+const POLYFILL_URL = new URL('node-20-polyfill.js', import.meta.url);
 const PUBLIC_COPY_DIRECTORY = '.expo/public';
 
-/** With these variables, the Expo CLI sends no request to the internet. */
-export const OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+/** With these variables, the Expo CLI works without internet access, and on Node 20. */
+export const EXPO_CLI_ENV = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --import=${POLYFILL_URL}`,
+};
 
 /**
  * Expo rejects a public directory outside the project root, symbolic links included, so dev/ needs a copy.
@@ -26,7 +32,7 @@ export function providePublicDirectory(projectRoot: string): string {
 export function runExpo(args: readonly string[], env: Record<string, string> = {}): string {
   return execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: REPOSITORY_ROOT,
-    env: { ...process.env, ...OFFLINE_ENV, ...env },
+    env: { ...process.env, ...EXPO_CLI_ENV, ...env },
     encoding: 'utf8',
     stdio: 'pipe',
   });
