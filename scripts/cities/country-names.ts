@@ -1,6 +1,6 @@
 const displayNames = new Intl.DisplayNames('en-GB', { type: 'region', fallback: 'none' });
 
-/** Where the CLDR name is administrative, or differs between the supported Node versions. */
+/** Shorter names than CLDR's, which has "Hong Kong SAR China" and "Congo - Kinshasa". */
 const NAME_OVERRIDES: Record<string, string> = {
   CD: 'DR Congo',
   CG: 'Republic of the Congo',

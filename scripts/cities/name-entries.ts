@@ -1,12 +1,17 @@
 import { NAME_KIND } from '../../src/domain/cities/city-data.ts';
-import { toSearchKey } from '../../src/domain/cities/fold-name.ts';
-import type { ListedPlace, Place } from './place.ts';
-import { listAlternateNames, listNameKeys, type NameKey } from './search-keys.ts';
+import { isSameName } from '../../src/domain/cities/fold-name.ts';
+import { isCapital, type ListedPlace, type Place } from './place.ts';
+import { listNameKeys, type NameKey } from './search-keys.ts';
 
 /** A destination is better known than its population suggests, so it ranks like a city of this size. */
 const DESTINATION_WEIGHT = 100_000;
-/** Ranks Rome above Roma, Texas for "Roma", but Salisbury above Harare, which once had that name. */
+/** Alternate names are bulky, and smaller places are seldom known by one. */
+const MIN_WEIGHT_FOR_ALTERNATE_NAMES = 100_000;
+/** Ranks Rome above Roma, Queensland for "Roma", but Salisbury above Harare, which once had that name. */
 const ALTERNATE_NAME_WEIGHT_FACTOR = 0.01;
+/** A district is less known than a separate place of its size. */
+const DISTRICT_WEIGHT_FACTOR = 0.25;
+const GENERIC_NAME_PARTS = /^Mount | National Park$/g;
 
 export interface NameEntry extends NameKey {
   /** Entries with a higher weight rank first. For a place's displayed name it is the population. */
@@ -15,8 +20,9 @@ export interface NameEntry extends NameKey {
   destination: Place | null;
 }
 
-function createEntries(keys: readonly NameKey[], weight: number, destination: Place | null): NameEntry[] {
-  return keys.map(({ key, kind }) => ({
+function createEntries(place: Place, weight: number, destination: Place | null): NameEntry[] {
+  const isWellKnown = isCapital(place) || weight >= MIN_WEIGHT_FOR_ALTERNATE_NAMES;
+  return listNameKeys(isWellKnown ? place : { ...place, alternateNames: [] }).map(({ key, kind }) => ({
     key,
     kind,
     weight: kind === NAME_KIND.alternate ? weight * ALTERNATE_NAME_WEIGHT_FACTOR : weight,
@@ -24,18 +30,26 @@ function createEntries(keys: readonly NameKey[], weight: number, destination: Pl
   }));
 }
 
+/** Gives "Zion National Park" the further primary name "Zion", so that it is an exact match. */
+function createDestination(name: string, place: Place): Place {
+  const shortName = name.replace(GENERIC_NAME_PARTS, '');
+  const primaryNames = isSameName(shortName, place.name) ? [] : [shortName];
+  return { ...place, name, primaryNames, alternateNames: [] };
+}
+
 /** The index entries that resolve to `place`: its own names, its destinations' and its districts'. */
 export function listNameEntries(place: ListedPlace): NameEntry[] {
-  const isOwnName = (name: string): boolean => toSearchKey(name) === toSearchKey(place.name);
-  const isDestination = place.destinationNames.some(isOwnName);
-  const weight = isDestination ? Math.max(place.population, DESTINATION_WEIGHT) : place.population;
+  const isDestination = place.destinationNames.some((name) => isSameName(name, place.name));
+  const ownWeight = isDestination ? Math.max(place.population, DESTINATION_WEIGHT) : place.population;
+  const destinations = place.destinationNames
+    .filter((name) => !isSameName(name, place.name))
+    .map((name) => createDestination(name, place));
 
-  const ownEntries = createEntries(listNameKeys(place.name, listAlternateNames(place)), weight, null);
-  const destinationEntries = place.destinationNames
-    .filter((name) => !isOwnName(name))
-    .flatMap((name) => createEntries(listNameKeys(name, []), DESTINATION_WEIGHT, { ...place, name }));
-  const districtEntries = place.districts.flatMap((district) =>
-    createEntries(listNameKeys(district.name, district.primaryNames), district.population, district),
-  );
-  return [...ownEntries, ...destinationEntries, ...districtEntries];
+  return [
+    ...createEntries(place, ownWeight, null),
+    ...destinations.flatMap((destination) => createEntries(destination, DESTINATION_WEIGHT, destination)),
+    ...place.districts.flatMap((district) =>
+      createEntries(district, district.population * DISTRICT_WEIGHT_FACTOR, district),
+    ),
+  ];
 }

@@ -1,9 +1,8 @@
 import { NAME_KIND } from '../../src/domain/cities/city-data.ts';
 import { foldName, isSearchKey, toSearchKey } from '../../src/domain/cities/fold-name.ts';
 import { COUNTRY_ALIASES, getCountryName } from './country-names.ts';
-import { isCapital, type Place } from './place.ts';
+import type { Place } from './place.ts';
 
-const MIN_POPULATION_FOR_ALTERNATE_NAMES = 100_000;
 /** Excludes airport codes (LIS) and machine transliterations (li si ben). */
 const CAPITALIZED_NAME = /^\p{Lu}.*\p{Ll}/u;
 const EQUIVALENT_WORDS = [
@@ -31,27 +30,27 @@ function listSpellings([word, ...remainingWords]: readonly string[]): string[][]
   return listSpellings(remainingWords).flatMap((ending) => equivalents.map((start) => [start, ...ending]));
 }
 
-export function listAlternateNames(place: Place): string[] {
-  const isWellKnown = isCapital(place) || place.population >= MIN_POPULATION_FOR_ALTERNATE_NAMES;
-  const alternateNames = isWellKnown
-    ? place.alternateNames.filter((name) => CAPITALIZED_NAME.test(name))
-    : [];
-  return [...place.primaryNames, ...alternateNames];
+function listWholeNameKeys(names: readonly string[]): string[] {
+  return names.flatMap((name) => listSpellings(foldName(name))).map((words) => words.join(''));
+}
+
+function tagKeys(keys: readonly string[], kind: NameKey['kind']): NameKey[] {
+  return [...new Set(keys)].filter(isSearchKey).map((key) => ({ key, kind }));
 }
 
 /** The distinct keys that find a place with these names. */
-export function listNameKeys(displayedName: string, alternateNames: readonly string[]): NameKey[] {
-  const spellings = listSpellings(foldName(displayedName));
-  const alternateSpellings = alternateNames.flatMap((name) => listSpellings(foldName(name)));
-  const displayedKeys = spellings.map((words) => words.join(''));
-  const alternateKeys = alternateSpellings
-    .map((words) => words.join(''))
-    .filter((key) => !displayedKeys.includes(key));
-  const tagKeys = (keys: string[], kind: NameKey['kind']): NameKey[] =>
-    [...new Set(keys)].filter(isSearchKey).map((key) => ({ key, kind }));
+export function listNameKeys({
+  name,
+  primaryNames,
+  alternateNames,
+}: Pick<Place, 'name' | 'primaryNames' | 'alternateNames'>): NameKey[] {
+  const primaryKeys = listWholeNameKeys([name, ...primaryNames]);
+  const suffixKeys = listSpellings(foldName(name)).flatMap(listSuffixKeys);
+  const capitalizedNames = alternateNames.filter((alternateName) => CAPITALIZED_NAME.test(alternateName));
+  const alternateKeys = listWholeNameKeys(capitalizedNames).filter((key) => !primaryKeys.includes(key));
   return [
-    ...tagKeys(displayedKeys, NAME_KIND.displayed),
-    ...tagKeys(spellings.flatMap(listSuffixKeys), NAME_KIND.suffix),
+    ...tagKeys(primaryKeys, NAME_KIND.primary),
+    ...tagKeys(suffixKeys, NAME_KIND.suffix),
     ...tagKeys(alternateKeys, NAME_KIND.alternate),
   ];
 }

@@ -19,9 +19,10 @@ function estimateRadiusM({ population }: Place): number {
   return Math.min(MAX_METROPOLIS_RADIUS_M, RADIUS_AT_ONE_MILLION_M * Math.sqrt(population / 1_000_000));
 }
 
-function isDistrictOf(place: Place, metropolis: Place): boolean {
+function isDistrictOf(place: ListedPlace, metropolis: Place): boolean {
   return (
     !isCapital(place) &&
+    place.destinationNames.length === 0 &&
     place.country === metropolis.country &&
     place.timeZone === metropolis.timeZone &&
     metropolis.population >= MIN_METROPOLIS_POPULATION &&

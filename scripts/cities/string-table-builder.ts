@@ -1,4 +1,4 @@
-import { FIELD_DELIMITER, ROW_DELIMITER } from '../../src/domain/cities/string-table.ts';
+import { encodeText, FIELD_DELIMITER, ROW_DELIMITER } from '../../src/domain/cities/string-table.ts';
 
 /** Writes the tables that src/domain/cities/string-table.ts reads. */
 export class StringTableBuilder {
@@ -7,12 +7,7 @@ export class StringTableBuilder {
 
   /** Appends a row unless an identical one exists, and returns its offset. */
   addRow(fields: readonly string[]): number {
-    const invalidField = fields.find(
-      (field) => field.includes(FIELD_DELIMITER) || field.includes(ROW_DELIMITER),
-    );
-    if (invalidField) throw new Error(`Field "${invalidField}" contains a delimiter`);
-
-    const row = fields.join(FIELD_DELIMITER);
+    const row = fields.map(encodeText).join(FIELD_DELIMITER);
     const existingOffset = this.offsetsByRow.get(row);
     if (existingOffset !== undefined) return existingOffset;
 

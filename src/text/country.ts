@@ -1,5 +1,5 @@
 import type { City } from '../domain/cities/city.ts';
-import { toSearchKey } from '../domain/cities/fold-name.ts';
+import { isSameName } from '../domain/cities/fold-name.ts';
 import generatedNames from './country-names.generated.json' with { type: 'json' };
 
 // Hermes does not implement Intl.DisplayNames.
@@ -10,8 +10,9 @@ export function formatCountry(code: string): string {
   return COUNTRY_NAMES[code] ?? code;
 }
 
-/** "Oregon, United States", or only the country when the region is empty or repeats the city's name. */
+/** "Oregon, United States", or only the country when the region is empty or repeats either name. */
 export function formatCityArea({ name, region, country }: Pick<City, 'name' | 'region' | 'country'>): string {
-  const isRegionRedundant = region === '' || toSearchKey(region) === toSearchKey(name);
-  return isRegionRedundant ? formatCountry(country) : `${region}, ${formatCountry(country)}`;
+  const countryName = formatCountry(country);
+  const isRegionRedundant = region === '' || isSameName(region, name) || isSameName(region, countryName);
+  return isRegionRedundant ? countryName : `${region}, ${countryName}`;
 }

@@ -19,8 +19,8 @@ export interface CityData {
 }
 
 export const NAME_KIND = {
-  /** The whole displayed name. */
-  displayed: 'd',
+  /** The displayed name, or another main name in GeoNames: Cologne, Köln, Koeln. */
+  primary: 'p',
   /** The displayed name from its second or a later word. */
   suffix: 's',
   /** A local, foreign or former name. */

@@ -1,6 +1,6 @@
 import type { CityData } from './city-data.ts';
 import type { City, Coordinates } from './city.ts';
-import { decodeOffset, readRow } from './string-table.ts';
+import { decodeOffset, decodeText, readRow } from './string-table.ts';
 
 interface CityRow extends Coordinates {
   id: string;
@@ -28,17 +28,23 @@ export interface NameRow {
 
 export function readCityRow(data: CityData, offset: number): CityRow {
   const [id = '', name = '', lat, lon, areaOffset = ''] = readRow(data.cities, offset);
-  return { id, name, lat: Number(lat), lon: Number(lon), areaOffset: decodeOffset(areaOffset) };
+  return {
+    id,
+    name: decodeText(name),
+    lat: Number(lat),
+    lon: Number(lon),
+    areaOffset: decodeOffset(areaOffset),
+  };
 }
 
 export function readAreaRow(data: CityData, offset: number): AreaRow {
   const [region = '', country = '', timeZone = '', searchKeys = ''] = readRow(data.areas, offset);
-  return { region, country, timeZone, searchKeys };
+  return { region: decodeText(region), country, timeZone, searchKeys };
 }
 
 export function readDestinationRow(data: CityData, offset: number): DestinationRow {
   const [name = '', areaOffset = ''] = readRow(data.destinations, offset);
-  return { name, areaOffset: decodeOffset(areaOffset) };
+  return { name: decodeText(name), areaOffset: decodeOffset(areaOffset) };
 }
 
 export function readNameRow(nameTable: string, offset: number): NameRow {

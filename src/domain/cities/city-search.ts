@@ -14,31 +14,29 @@ import { FIELD_DELIMITER, findRowOffsets } from './string-table.ts';
 /** Longer than any name with its region and country. */
 const MAX_KEY_LENGTH = 150;
 /** Bounds the work for a query such as "s france". It exceeds the number of namesakes of any city. */
-const MAX_AREA_CANDIDATE_COUNT = 200;
-
-/** Lazily yields the rows that match `key` in rank order, so that a short key does not scan its whole table. */
-function* rankNameRows(data: CityData, key: string): Generator<NameRow> {
-  const nameTable = data.nameIndex[key.charAt(0)] ?? '';
-  const tiers: { prefix: string; kinds: string[] }[] = [
-    { prefix: key + FIELD_DELIMITER, kinds: [NAME_KIND.displayed, NAME_KIND.alternate] },
-    { prefix: key, kinds: [NAME_KIND.displayed, NAME_KIND.suffix] },
-    { prefix: key, kinds: [NAME_KIND.alternate] },
-  ];
-  for (const { prefix, kinds } of tiers) {
-    for (const offset of findRowOffsets(nameTable, prefix)) {
-      const row = readNameRow(nameTable, offset);
-      if (kinds.includes(row.kind)) yield row;
-    }
-  }
-}
+const MAX_AREA_CANDIDATE_COUNT = 100;
 
 /** The highest-ranked row of each of the first `limit` cities that match `key`. */
 function findRowsByName(data: CityData, key: string, limit: number): NameRow[] {
+  const nameTable = data.nameIndex[key.charAt(0)] ?? '';
   const rowsByCityOffset = new Map<number, NameRow>();
-  for (const row of rankNameRows(data, key)) {
-    if (rowsByCityOffset.size >= limit) break;
-    if (!rowsByCityOffset.has(row.cityOffset)) rowsByCityOffset.set(row.cityOffset, row);
+
+  // The table is in rank order, so a scan stops at the limit and nothing is sorted.
+  function collectRows(prefix: string, kinds: readonly string[]): void {
+    for (const offset of findRowOffsets(nameTable, prefix)) {
+      if (rowsByCityOffset.size >= limit) return;
+      const row = readNameRow(nameTable, offset);
+      if (kinds.includes(row.kind) && !rowsByCityOffset.has(row.cityOffset)) {
+        rowsByCityOffset.set(row.cityOffset, row);
+      }
+    }
   }
+
+  const exactKey = key + FIELD_DELIMITER;
+  collectRows(exactKey, [NAME_KIND.primary, NAME_KIND.alternate]);
+  collectRows(key, [NAME_KIND.primary, NAME_KIND.suffix]);
+  // Partial alternate names are a fallback, as they look unrelated: "petra" would list Saint Petersburg.
+  if (rowsByCityOffset.size === 0) collectRows(key, [NAME_KIND.alternate]);
   return [...rowsByCityOffset.values()];
 }
 

@@ -1,7 +1,17 @@
 /** Precedes and follows every row, so that `indexOf` can anchor a pattern at the start of any row. */
-export const ROW_DELIMITER = '\n';
+export const ROW_DELIMITER = ';';
 export const FIELD_DELIMITER = '|';
 const OFFSET_RADIX = 36;
+const RESERVED_OR_NON_ASCII_TEXT = /[;|%\u0080-\uffff]+/g;
+
+/** Percent-encodes delimiters and non-ASCII text. An ASCII table parses faster and takes half the memory. */
+export function encodeText(text: string): string {
+  return text.replace(RESERVED_OR_NON_ASCII_TEXT, encodeURIComponent);
+}
+
+export function decodeText(field: string): string {
+  return field.includes('%') ? decodeURIComponent(field) : field;
+}
 
 export function encodeOffset(offset: number): string {
   return offset.toString(OFFSET_RADIX);
