@@ -25,9 +25,9 @@ export function formatBestEvent(event: EventForecast, { days, utcOffsets }: City
   return `Best: ${DAYS_WITH_POSSESSIVE.includes(day) ? `${day}'s` : day} ${event.kind}`;
 }
 
-/** "Top sunrise: Saturday". */
+/** "Best sunrise: Saturday". */
 export function formatBestOfKind(event: EventForecast, { days, utcOffsets }: CityForecast): string {
-  return `Top ${event.kind}: ${formatEventDay(event, days[0].date, utcOffsets)}`;
+  return `Best ${event.kind}: ${formatEventDay(event, days[0].date, utcOffsets)}`;
 }
 
 export function describeWeekCell(cell: WeekCell, forecast: CityForecast): string {

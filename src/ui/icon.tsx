@@ -21,13 +21,12 @@ import Share from 'lucide-react-native/icons/share';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import Star from 'lucide-react-native/icons/star';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Sunset from 'lucide-react-native/icons/sunset';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SunriseIcon, SunsetIcon } from './graphics/event-icons.tsx';
 import { colors, type ColorName } from './tokens.ts';
 
 // Icons are imported one by one, because the package root adds 2.6 MB to the bundle.
@@ -58,8 +57,8 @@ const ICONS = {
   share: Share,
   skyColor: Sparkle,
   star: Star,
-  sunrise: Sunrise,
-  sunset: Sunset,
+  sunrise: SunriseIcon,
+  sunset: SunsetIcon,
   wind: Wind,
 };
 export type IconName = keyof typeof ICONS;

@@ -16,8 +16,7 @@ export function Tag({ label }: { label: string }): ReactNode {
 const styles = StyleSheet.create({
   tag: {
     flexShrink: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 1,
+    paddingHorizontal: spacing.sm - 1,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.edge,

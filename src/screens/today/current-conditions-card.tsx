@@ -11,6 +11,7 @@ import { TODAY_TEXT } from '../../text/today.ts';
 import { formatDistance, formatPercent, formatTemperature } from '../../text/units.ts';
 import { Card } from '../../ui/layout/card.tsx';
 import { Row, SplitRow } from '../../ui/layout/row.tsx';
+import { useLayout } from '../../ui/layout/use-layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useTimeFormat } from '../shell/use-time-format.ts';
@@ -65,8 +66,9 @@ interface ReadingProps {
 }
 
 function Reading({ label, value = null, formatValue }: ReadingProps): ReactNode {
+  const { isNarrow } = useLayout();
   return (
-    <View accessible style={styles.reading}>
+    <View accessible style={!isNarrow && styles.reading}>
       <Text variant="value" isNumeric>
         {value === null ? MISSING_VALUE : formatValue(value)}
       </Text>

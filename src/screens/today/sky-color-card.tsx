@@ -42,7 +42,7 @@ export function SkyColorCard({
         axisLabels={listAxisLabels(computeSunAzimuth(forecast.city, event.time), distUnit)}
       />
       <View>
-        <Text>{describeCrossSection(skyColor)}</Text>
+        <Text color="soft">{describeCrossSection(skyColor)}</Text>
         {peak && <Text>{formatColorPeak(peak, format)}</Text>}
       </View>
       <Text variant="caption" color="soft">

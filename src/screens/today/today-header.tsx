@@ -34,9 +34,8 @@ export function TodayHeader({ forecast, focusEvent }: TodayHeaderProps): ReactNo
   return (
     <View>
       <Row gap="xxs">
-        <Row wraps style={styles.city}>
+        <Row style={styles.city}>
           <CityButton name={city.name} variant="title" />
-          <SourceNotice />
         </Row>
         {focusEvent && (
           <IconButton
@@ -53,10 +52,11 @@ export function TodayHeader({ forecast, focusEvent }: TodayHeaderProps): ReactNo
           onPress={() => void refreshWeather(app, 'manual')}
         />
       </Row>
-      <SplitRow style={styles.dateRow}>
+      <SplitRow gap="xs" style={styles.dateRow}>
         <Text variant="small" color="soft">
           {formatLongDate(days[0].date)}
         </Text>
+        <SourceNotice />
         <Text variant="small" color="soft">
           {isRefreshing ? UPDATING : snapshot && formatUpdatedAt(snapshot.fetchedAt, now, format)}
         </Text>

@@ -35,6 +35,7 @@ export function WeekCard({ forecast, focusEvent, onSelect }: WeekCardProps): Rea
   const metric = useAtomValue(alertMetricAtom);
   const { textScale, effectiveWidth, isNarrow } = useLayout();
   const { days, best, bestOfOtherKind } = buildWeekOutlook(forecast, metric, now);
+  const hasColorMark = days.some((day) => day.sunrise.hasBestColorChance || day.sunset.hasBestColorChance);
   const metricNote = formatMetricNote(metric);
 
   return (
@@ -76,12 +77,14 @@ export function WeekCard({ forecast, focusEvent, onSelect }: WeekCardProps): Rea
         ))}
       </View>
       <SplitRow>
-        <Row gap="xs">
-          <Icon name="skyColor" size={11} color="golden" isFilled />
-          <Text variant="small" color="soft">
-            {VERDICT_LABELS.best}
-          </Text>
-        </Row>
+        {hasColorMark && (
+          <Row gap="xs">
+            <Icon name="skyColor" size={11} color="golden" isFilled />
+            <Text variant="small" color="soft">
+              {VERDICT_LABELS.best}
+            </Text>
+          </Row>
+        )}
         {bestOfOtherKind && (
           <Text variant="small" weight="medium">
             {formatBestOfKind(bestOfOtherKind, forecast)}

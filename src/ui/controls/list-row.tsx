@@ -13,14 +13,16 @@ interface ListRowProps {
   title: string;
   detail?: string;
   icon?: IconName;
-  /** Shown at the end of the row, or below the text when it does not fit. */
+  /** Shown at the end of the row. */
   children?: ReactNode;
 }
 
+/** Its control moves below the text when large text leaves no room. */
 export function ListRow(props: ListRowProps): ReactNode {
+  const { textScale } = useLayout();
   return (
-    <View style={styles.row}>
-      <RowContent {...props} />
+    <View style={[styles.row, styles.wrappingRow]}>
+      <RowContent {...props} minLabelWidth={props.children ? MIN_LABEL_WIDTH * textScale : 0} />
     </View>
   );
 }
@@ -60,12 +62,17 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
   );
 }
 
-function RowContent({ title, detail, icon, children }: ListRowProps): ReactNode {
-  const { textScale } = useLayout();
+function RowContent({
+  title,
+  detail,
+  icon,
+  children,
+  minLabelWidth = 0,
+}: ListRowProps & { minLabelWidth?: number }): ReactNode {
   return (
     <>
       {icon && <Icon name={icon} />}
-      <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * textScale }]}>
+      <View style={[styles.label, { flexBasis: minLabelWidth }]}>
         <Text weight="medium">{title}</Text>
         {detail !== undefined && (
           <Text variant="small" color="soft">
@@ -81,13 +88,12 @@ function RowContent({ title, detail, icon, children }: ListRowProps): ReactNode 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: spacing.md,
     minHeight: sizes.touchTarget + spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center' },
   label: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

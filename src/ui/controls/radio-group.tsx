@@ -37,7 +37,7 @@ export function RadioGroup<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.option, isChecked && styles.checkedOption]}>
-              <Text weight="medium" color={isChecked ? 'page' : 'soft'} isCentered>
+              <Text variant="small" weight="medium" color={isChecked ? 'page' : 'soft'} isCentered>
                 {options[option]}
               </Text>
             </View>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { BROWSER_TEXT_SCALE } from '../browser-text-scale';
 import { Icon } from '../icon.tsx';
-import { Row } from '../layout/row.tsx';
 import { colors, FONT_FAMILY, radius, sizes, spacing, typography } from '../tokens.ts';
 import { IconButton } from './icon-button.tsx';
+
+const MAX_TEXT_SCALE = 1.75;
 
 interface SearchFieldProps {
   label: string;
@@ -16,8 +17,10 @@ interface SearchFieldProps {
 
 export function SearchField({ label, clearLabel, value, onChange, testID }: SearchFieldProps): ReactNode {
   return (
-    <Row gap="xs" style={styles.field}>
-      <Icon name="search" color="soft" />
+    <View style={styles.field}>
+      <View style={styles.searchIcon}>
+        <Icon name="search" color="soft" />
+      </View>
       <TextInput
         testID={testID}
         aria-label={label}
@@ -30,26 +33,31 @@ export function SearchField({ label, clearLabel, value, onChange, testID }: Sear
         autoComplete="off"
         enterKeyHint="search"
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton name="clear" color="soft" label={clearLabel} onPress={() => onChange('')} />
+        <View style={styles.clearButton}>
+          <IconButton name="clear" color="soft" label={clearLabel} onPress={() => onChange('')} />
+        </View>
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { paddingLeft: spacing.lg, borderRadius: radius.pill, backgroundColor: colors.raised },
+  searchIcon: { position: 'absolute', left: spacing.lg },
+  clearButton: { position: 'absolute', right: 0 },
+  field: { justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.raised },
   input: {
-    flex: 1,
-    minWidth: 0,
+    // Keeps the input above the icon, so that a tap anywhere on the field focuses it.
+    position: 'relative',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: sizes.touchTarget,
     borderRadius: radius.pill,
     color: colors.text,
     fontFamily: FONT_FAMILY,
     // Mobile Safari zooms the page when a focused field is smaller than 16 px.
-    fontSize: typography.heading.size * BROWSER_TEXT_SCALE,
+    fontSize: typography.heading.size * Math.min(BROWSER_TEXT_SCALE, MAX_TEXT_SCALE),
   },
 });

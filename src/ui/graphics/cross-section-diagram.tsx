@@ -73,7 +73,7 @@ export function CrossSectionDiagram({
       </LinearGradient>
       <SplitRow style={styles.axis}>
         {axisLabels.map((label) => (
-          <Text key={label} variant="caption" color="soft">
+          <Text key={label} variant="caption" color="soft" maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         ))}

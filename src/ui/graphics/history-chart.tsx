@@ -33,7 +33,7 @@ export function HistoryChart({ rows, description }: HistoryChartProps): ReactNod
       return {
         value: score ?? 0,
         spacing: kind === 'sunrise' ? PAIR_GAP : dayGap,
-        barInnerComponent: () => <Bar kind={kind} score={score} />,
+        barStyle: { ...styles.bar, ...(score === null ? styles.stub : getBarColors(kind, getBand(score))) },
       };
     }),
   );
@@ -58,6 +58,7 @@ export function HistoryChart({ rows, description }: HistoryChartProps): ReactNod
             minHeight={STUB_HEIGHT}
             initialSpacing={dayGap / 2}
             endSpacing={0}
+            barInnerComponent={() => <View testID="history-bar" />}
             frontColor="transparent"
             yAxisLabelWidth={0}
             yAxisExtraHeight={0}
@@ -91,15 +92,6 @@ export function BarSwatch({ kind }: { kind: EventKind }): ReactNode {
   return <View style={[styles.swatch, getBarColors(kind, 'soft')]} />;
 }
 
-function Bar({ kind, score }: { kind: EventKind; score: number | null }): ReactNode {
-  return (
-    <View
-      testID="history-bar"
-      style={[styles.bar, score === null ? styles.stub : getBarColors(kind, getBand(score))]}
-    />
-  );
-}
-
 /** Sunrise bars are outlined and sunset bars solid, which leaves colour to the score. */
 function getBarColors(kind: EventKind, color: ColorName): { borderColor: string; backgroundColor: string } {
   return { borderColor: colors[color], backgroundColor: kind === 'sunset' ? colors[color] : colors.card };
@@ -108,7 +100,7 @@ function getBarColors(kind: EventKind, color: ColorName): { borderColor: string;
 const styles = StyleSheet.create({
   gridLine: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, borderColor: colors.line },
   plot: { flex: 1, marginLeft: AXIS_WIDTH, overflow: 'hidden' },
-  bar: { flex: 1, borderRadius: 4, borderWidth: 1.5 },
+  bar: { borderRadius: 4, borderWidth: 1.5 },
   stub: { borderColor: colors.edge, backgroundColor: colors.edge },
   swatch: { width: 10, height: 12, borderRadius: 3, borderWidth: 1.5 },
   dayLabels: { flexDirection: 'row', marginLeft: AXIS_WIDTH, marginTop: spacing.xs },
