@@ -12,6 +12,10 @@ const CITY_LIST_MODULE = '/src/domain/cities/cities.generated.json';
 const NON_APP_MODULE_PATTERN = /^\/(bench|dev|scripts|server|test)\//;
 const MAX_STARTUP_GZIP_KB = 800;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function exportRelease(platform: string, outputDirectory: string): void {
   // The Hermes compiler has no Linux build for Arm, and bytecode does not change the list of modules.
   runExpo(
@@ -34,7 +38,10 @@ function listStartupBundles(webDirectory: string): string[] {
 }
 
 function listModules(bundlePaths: readonly string[]): string[] {
-  return bundlePaths.flatMap((bundlePath) => JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources);
+  return bundlePaths.flatMap((bundlePath) => {
+    const sourceMap: IndexSourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+    return sourceMap.sections.flatMap((section) => section.map.sources);
+  });
 }
 
 function checkModules(platform: string, directory: string): void {
