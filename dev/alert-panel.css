@@ -20,15 +20,19 @@
   color: #a8a6ae;
 }
 
-/* While collapsed, the panel fits in the margin above a screen's header. */
+/* The app moves down by the height of the summary, so that the collapsed panel covers none of it. */
+body:has(#alert-panel details:not([hidden])) #root {
+  box-sizing: border-box;
+  padding-top: 24px;
+}
+
 #alert-panel summary {
   width: fit-content;
   margin: auto;
   padding: 0 12px;
   border-radius: 0 0 8px 8px;
   background: #2a2d3b;
-  font-size: 11px;
-  line-height: 14px;
+  line-height: 24px;
   cursor: pointer;
   pointer-events: auto;
 }
