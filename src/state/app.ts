@@ -25,6 +25,8 @@ export interface App {
 export interface ForecastRequest {
   readonly completion: Promise<void>;
   isManual: boolean;
+  /** False while only a background run awaits it. */
+  isForeground: boolean;
 }
 
 export function createApp(ports: Ports): App {

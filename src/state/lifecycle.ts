@@ -1,21 +1,15 @@
+import type { Unsubscribe } from '../domain/ports.ts';
 import { syncNotificationAccess } from './actions/notification-access.ts';
 import { pruneCache } from './actions/prune-cache.ts';
 import { rebuildAlerts } from './actions/rebuild-alerts.ts';
 import { isRefreshDue, refreshForecast } from './actions/refresh-forecast.ts';
 import { refreshWeather } from './actions/refresh-weather.ts';
+import { updateNow } from './actions/update-now.ts';
 import type { App } from './app.ts';
 import { lastRebuildAtom } from './atoms/alerts.ts';
-import { focusSelectionAtom } from './atoms/forecast.ts';
-import { nowAtom } from './atoms/now.ts';
 import { selectedCityAtom } from './atoms/settings.ts';
-import { toastAtom } from './atoms/toast.ts';
 import { loadState } from './storage/load-state.ts';
 import { saveState } from './storage/save-state.ts';
-import type { Unsubscribe } from '../domain/ports.ts';
-import { MINUTE_MS } from '../domain/time/instant.ts';
-
-/** After this long in the background, Today returns to the default event for the time of day. */
-const FOCUS_SELECTION_TIMEOUT_MS = 15 * MINUTE_MS;
 
 /** Opens the app and keeps it current. Call it when the UI mounts, never from a background launch. */
 export function startForegroundUpdates(app: App): Unsubscribe {
@@ -30,11 +24,7 @@ export function startForegroundUpdates(app: App): Unsubscribe {
 }
 
 export async function handleAppOpened(app: App): Promise<void> {
-  const { store } = app;
-  const now = app.ports.clock.now();
-  if (now - store.get(nowAtom) > FOCUS_SELECTION_TIMEOUT_MS) store.set(focusSelectionAtom, null);
-  store.set(nowAtom, now);
-
+  updateNow(app);
   await loadState(app);
   pruneCache(app);
   await Promise.all([
@@ -47,7 +37,7 @@ export async function handleAppOpened(app: App): Promise<void> {
 
 /** Besides advancing the clock, it retries a failed write or rebuild. */
 export async function handleMinuteTick(app: App): Promise<void> {
-  app.store.set(nowAtom, app.ports.clock.now());
+  updateNow(app);
   if (app.store.get(lastRebuildAtom)?.succeeded === false) await rebuildAlerts(app);
   await Promise.all([refreshWeather(app, 'poll'), saveState(app)]);
 }
@@ -61,7 +51,5 @@ export async function runBackgroundRefresh(app: App): Promise<void> {
   // The system can end the run during the request, so alerts are first extended from the cache.
   await rebuildAlerts(app);
   const city = app.store.get(selectedCityAtom);
-  if (city && isRefreshDue(app, city, 'open')) await refreshForecast(app, city, 'open');
-  // A failure in the background must not be announced at the next launch.
-  app.store.set(toastAtom, null);
+  if (city && isRefreshDue(app, city, 'background')) await refreshForecast(app, city, 'background');
 }

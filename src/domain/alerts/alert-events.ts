@@ -7,13 +7,31 @@ import type { ForecastSnapshot } from '../weather/forecast-snapshot.ts';
 import { ALERT_HORIZON_MS, getEventAlertId } from './plan-alerts.ts';
 import type { AlertEvent, ScheduledAlert } from './scheduled-alert.ts';
 
-/** Without a snapshot it falls back to the events of `records`, so that clearing the cache loses no alert. */
+/** Dates that `snapshot` lacks come from `records`, so that a cleared or outdated cache loses no alert. */
 export function listAlertEvents(
   city: City,
   snapshot: ForecastSnapshot | null,
   records: readonly ScheduledAlert[],
 ): AlertEvent[] {
-  return snapshot ? listSnapshotEvents(city, snapshot) : listRecordedEvents(city, records);
+  const recordedEvents = listRecordedEvents(city, records);
+  if (!snapshot) return recordedEvents;
+  const uncoveredEvents = recordedEvents.filter(({ date }) => !snapshot.dates.includes(date));
+  return [...uncoveredEvents, ...listSnapshotEvents(city, snapshot)];
+}
+
+/**
+ * Copies the latest time and scores of each event into its records. Otherwise the record of a delivered
+ * night-before notice would restore a cancelled sunrise alert once the cache is cleared.
+ */
+export function updateRecordedEvents(
+  records: readonly ScheduledAlert[],
+  events: readonly AlertEvent[],
+): ScheduledAlert[] {
+  const eventsById = new Map(events.map((event) => [getEventAlertId(event), event]));
+  return records.map((record) => {
+    const { time, scores, verdict, utcOffsets } = eventsById.get(getEventAlertId(record)) ?? record;
+    return { ...record, time, scores, verdict, utcOffsets };
+  });
 }
 
 function listSnapshotEvents(city: City, snapshot: ForecastSnapshot): AlertEvent[] {
@@ -21,11 +39,12 @@ function listSnapshotEvents(city: City, snapshot: ForecastSnapshot): AlertEvent[
   return snapshot.events.map((weather) => {
     const event = buildEventForecast(city.id, weather);
     const { cityId, date, kind, time } = event;
+    // The key order is the schema's, so that an unchanged record serializes as it did when it was read.
     return {
-      cityId,
       date,
       kind,
       time,
+      cityId,
       scores: getMetricScores(event),
       verdict: event.skyColor?.verdict ?? null,
       utcOffsets: sliceOffsets(offsets, { start: time - ALERT_HORIZON_MS, end: time }),

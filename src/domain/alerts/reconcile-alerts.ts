@@ -46,3 +46,14 @@ export function reconcileAlerts({ planned, records, pendingIds, now }: AlertStat
     nextRecords: [...retainedRecords, ...alertsToSchedule],
   };
 }
+
+/** After a failed schedule or cancel call the system still holds the previous alert, so its record stays. */
+export function revertFailedRecords(
+  nextRecords: readonly ScheduledAlert[],
+  previousRecords: readonly ScheduledAlert[],
+  failedIds: readonly string[],
+): ScheduledAlert[] {
+  const revertedRecords = previousRecords.filter(({ id }) => failedIds.includes(id));
+  const revertedIds = new Set(revertedRecords.map(({ id }) => id));
+  return [...nextRecords.filter(({ id }) => !revertedIds.has(id)), ...revertedRecords];
+}

@@ -2,7 +2,7 @@ import type { Coordinates } from '../cities/city.ts';
 import { EVENT_KINDS } from '../sun/sun-event.ts';
 import { computeSunTimes } from '../sun/sun-times.ts';
 import { SECOND_MS, type Instant } from '../time/instant.ts';
-import { toInstant, type UtcOffsets } from '../time/utc-offsets.ts';
+import { toInstant, toLastInstant, type UtcOffsets } from '../time/utc-offsets.ts';
 import type { Conditions, EventDetails, EventWeather } from '../weather/event-weather.ts';
 import { findNearestHour } from '../weather/nearest-hour.ts';
 import { parseAstroTime } from './astro-time.ts';
@@ -19,7 +19,7 @@ export function parseEvents(
   point: Coordinates,
   offsets: UtcOffsets,
 ): EventWeather[] {
-  const hours = days.flatMap((day) => day.hour).flatMap((hour) => parseHour(hour, offsets) ?? []);
+  const hours = days.flatMap((day) => parseHours(day.hour, offsets));
 
   return days.flatMap(({ date, astro, details }) => {
     const { transit } = computeSunTimes(point, date, offsets);
@@ -32,16 +32,25 @@ export function parseEvents(
   });
 }
 
-/** Returns null for a row that lacks a score input, because a missing value must not count as 0. */
-function parseHour(hour: ResponseHour, offsets: UtcOffsets): UsableHour | null {
-  const { cloud: cloudPct, vis_km: visKm, chance_of_rain: rainChancePct, humidity: humidityPct } = hour;
-  if (cloudPct === null || visKm === null || rainChancePct === null || humidityPct === null) return null;
-  return { time: parseHourTime(hour, offsets), conditions: { cloudPct, visKm, rainChancePct, humidityPct } };
+/** Skips each row that lacks a score input, because a missing value must not count as 0. */
+function parseHours(hours: readonly ResponseHour[], offsets: UtcOffsets): UsableHour[] {
+  return hours.flatMap((hour, index) => {
+    const { cloud: cloudPct, vis_km: visKm, chance_of_rain: rainChancePct, humidity: humidityPct } = hour;
+    if (cloudPct === null || visKm === null || rainChancePct === null || humidityPct === null) return [];
+    const time = parseHourTime(hour, hours[index - 1], offsets);
+    return { time, conditions: { cloudPct, visKm, rainChancePct, humidityPct } };
+  });
 }
 
-function parseHourTime(hour: ResponseHour, offsets: UtcOffsets): Instant {
+function parseHourTime(
+  hour: ResponseHour,
+  previousHour: ResponseHour | undefined,
+  offsets: UtcOffsets,
+): Instant {
   if (hour.time_epoch !== undefined) return hour.time_epoch * SECOND_MS;
-  return toInstant(Date.parse(`${hour.time.replace(' ', 'T')}:00Z`), offsets);
+  const wallTime = Date.parse(`${hour.time.replace(' ', 'T')}:00Z`);
+  // Two consecutive rows have the same `time` when the clocks go back.
+  return hour.time === previousHour?.time ? toLastInstant(wallTime, offsets) : toInstant(wallTime, offsets);
 }
 
 function parseDetails(details: ResponseDetails | undefined): EventDetails | null {

@@ -52,9 +52,11 @@ function findNextDay(
 ): ForecastDay {
   const [today, tomorrow] = days;
   if (yesterday[kind] && isUpcoming(yesterday[kind], now)) return yesterday;
-  if (today[kind]) return isUpcoming(today[kind], now) ? today : tomorrow;
 
   // "No sunrise today" must not hide the first sunrise of the season on the evening before it.
-  const precedesFirstSunrise = kind === 'sunrise' && now >= solarNoon && tomorrow.sunrise !== null;
-  return precedesFirstSunrise ? tomorrow : today;
+  const precedesFirstSunrise =
+    kind === 'sunrise' && now >= solarNoon && today.sunrise === null && tomorrow.sunrise !== null;
+  // Where the sun rises before midnight, the shooting window of tomorrow's sunrise can also have ended.
+  const candidateDays = precedesFirstSunrise ? days.slice(1) : days;
+  return candidateDays.find((day) => !day[kind] || isUpcoming(day[kind], now)) ?? tomorrow;
 }

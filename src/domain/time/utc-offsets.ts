@@ -36,6 +36,12 @@ export function toInstant(wallTime: WallTime, offsets: UtcOffsets): Instant {
   return toWallTime(withLaterOffset, offsets) === wallTime ? withLaterOffset : withEarlierOffset;
 }
 
+/** As toInstant, but a repeated wall time resolves to its second occurrence. */
+export function toLastInstant(wallTime: WallTime, offsets: UtcOffsets): Instant {
+  const withLaterOffset = wallTime - getOffsetMinutes(wallTime + DAY_MS, offsets) * MINUTE_MS;
+  return toWallTime(withLaterOffset, offsets) === wallTime ? withLaterOffset : toInstant(wallTime, offsets);
+}
+
 export function sliceOffsets(offsets: UtcOffsets, range: TimeRange): UtcOffsets {
   return {
     initial: getOffsetMinutes(range.start, offsets),

@@ -1,6 +1,11 @@
-import { listAlertEvents } from '../../domain/alerts/alert-events.ts';
+import { listAlertEvents, updateRecordedEvents } from '../../domain/alerts/alert-events.ts';
 import { isAnyAlertOn, planAlerts } from '../../domain/alerts/plan-alerts.ts';
-import { MIN_SCHEDULING_DELAY_MS, reconcileAlerts } from '../../domain/alerts/reconcile-alerts.ts';
+import {
+  MIN_SCHEDULING_DELAY_MS,
+  reconcileAlerts,
+  revertFailedRecords,
+} from '../../domain/alerts/reconcile-alerts.ts';
+import type { ScheduledAlert } from '../../domain/alerts/scheduled-alert.ts';
 import { formatNotification } from '../../text/notification.ts';
 import type { App } from '../app.ts';
 import { lastRebuildAtom } from '../atoms/alerts.ts';
@@ -26,35 +31,44 @@ async function runRebuild(app: App): Promise<void> {
   if (!city) return;
 
   const now = clock.now();
-  const records = store.get(alertRecordsAtom);
-  const planned = planAlerts(listAlertEvents(city, store.get(snapshotAtom), records), settings, now);
+  const events = listAlertEvents(city, store.get(snapshotAtom), store.get(alertRecordsAtom));
+  const records = updateRecordedEvents(store.get(alertRecordsAtom), events);
+  const planned = planAlerts(events, settings, now);
   const { alertsToSchedule, idsToCancel, nextRecords } = reconcileAlerts({
     planned,
     records,
     pendingIds,
     now,
   });
-  if (JSON.stringify(nextRecords) !== JSON.stringify(records)) store.set(alertRecordsAtom, nextRecords);
 
-  const results = await Promise.allSettled([
-    saveState(app),
-    ...idsToCancel.map((id) => scheduler.cancelNotification(id)),
+  const failedIds: string[] = [];
+  await Promise.all([
+    saveAlertRecords(app, nextRecords),
+    ...idsToCancel.map((id) => scheduler.cancelNotification(id).catch(() => failedIds.push(id))),
     ...alertsToSchedule.map((alert) =>
-      scheduler.scheduleNotification({
-        id: alert.id,
-        channel: alert.channel,
-        fireAt: Math.max(alert.fireAt, now + MIN_SCHEDULING_DELAY_MS),
-        ...formatNotification(alert, city.name, settings.clockFormat),
-      }),
+      scheduler
+        .scheduleNotification({
+          id: alert.id,
+          channel: alert.channel,
+          fireAt: Math.max(alert.fireAt, now + MIN_SCHEDULING_DELAY_MS),
+          ...formatNotification(alert, city.name, settings.clockFormat),
+        })
+        .catch(() => failedIds.push(alert.id)),
     ),
   ]);
-  store.set(lastRebuildAtom, {
-    rebuiltAt: now,
-    succeeded: results.every(({ status }) => status === 'fulfilled'),
-  });
+  const succeeded = failedIds.length === 0;
+  store.set(lastRebuildAtom, { rebuiltAt: now, succeeded });
+  if (!succeeded) await saveAlertRecords(app, revertFailedRecords(nextRecords, records, failedIds));
 
   // The system may refuse background work. The coverage shown in Settings never assumes a run.
   await backgroundTask.setRegistered(isAnyAlertOn(settings)).catch(() => undefined);
+}
+
+async function saveAlertRecords(app: App, records: readonly ScheduledAlert[]): Promise<void> {
+  // saveState compares by reference, so equal records keep their array and cause no write.
+  const hasChanged = JSON.stringify(records) !== JSON.stringify(app.store.get(alertRecordsAtom));
+  if (hasChanged) app.store.set(alertRecordsAtom, records);
+  await saveState(app);
 }
 
 /** Assumes that every recorded alert is pending when the system's list is unavailable. */

@@ -6,13 +6,13 @@ import { needsRefresh } from '../../domain/weather/freshness.ts';
 import { FETCH_FAILURE_TOASTS } from '../../text/toasts.ts';
 import type { App } from '../app.ts';
 import { IDLE_REFRESH_STATUS, refreshStatusByCityAtom, type RefreshStatus } from '../atoms/forecast.ts';
-import { nowAtom } from '../atoms/now.ts';
 import { selectedCityAtom } from '../atoms/settings.ts';
 import { snapshotsAtom } from '../atoms/stored.ts';
 import { saveState } from '../storage/save-state.ts';
 import { pruneCache } from './prune-cache.ts';
 import { rebuildAlerts } from './rebuild-alerts.ts';
 import { showToast } from './show-toast.ts';
+import { updateNow } from './update-now.ts';
 
 const RETRY_BACKOFF_MS = 5 * MINUTE_MS;
 
@@ -20,21 +20,27 @@ const RETRY_BACKOFF_MS = 5 * MINUTE_MS;
  * - 'manual': the user asked. It always sends a request.
  * - 'open': the app, a city or the connection became available. It refreshes stale or failed data.
  * - 'poll': time passed or a screen appeared. As 'open', but it backs off after a failure.
+ * - 'background': a background run. As 'open', but a failure shows no toast.
  */
-export type RefreshTrigger = 'manual' | 'open' | 'poll';
+export type RefreshTrigger = 'manual' | 'open' | 'poll' | 'background';
 
 export function isRefreshDue(app: App, city: City, trigger: RefreshTrigger): boolean {
   if (trigger === 'manual') return true;
   const now = app.ports.clock.now();
   const { failure } = getRefreshStatus(app, city);
-  if (failure) return trigger === 'open' || Math.abs(now - failure.failedAt) >= RETRY_BACKOFF_MS;
+  if (failure) return trigger !== 'poll' || Math.abs(now - failure.failedAt) >= RETRY_BACKOFF_MS;
   return needsRefresh(findSnapshot(app.store.get(snapshotsAtom), city.id), now);
 }
 
 /** Fetches and stores the forecast of `city`. Concurrent calls for one city share a request. */
 export function refreshForecast(app: App, city: City, trigger: RefreshTrigger): Promise<void> {
-  const request = app.forecastRequests.get(city.id) ?? { completion: runRefresh(app, city), isManual: false };
+  const request = app.forecastRequests.get(city.id) ?? {
+    completion: runRefresh(app, city),
+    isManual: false,
+    isForeground: false,
+  };
   request.isManual ||= trigger === 'manual';
+  request.isForeground ||= trigger !== 'background';
   app.forecastRequests.set(city.id, request);
   return request.completion;
 }
@@ -47,18 +53,22 @@ async function runRefresh(app: App, city: City): Promise<void> {
   const result = await ports.weather.fetchForecast(city, MAX_FORECAST_DAYS);
   if (app.cacheVersion !== cacheVersion) return;
 
-  const isManual = app.forecastRequests.get(city.id)?.isManual;
+  const request = app.forecastRequests.get(city.id);
   app.forecastRequests.delete(city.id);
   const isSelected = store.get(selectedCityAtom)?.id === city.id;
-  const now = ports.clock.now();
-  store.set(nowAtom, now);
+  updateNow(app);
 
   if (result.ok) {
     cacheSnapshot(app, result.value);
     setRefreshStatus(app, city, IDLE_REFRESH_STATUS);
   } else {
-    setRefreshStatus(app, city, { isRefreshing: false, failure: { reason: result.reason, failedAt: now } });
-    if (isSelected && (isManual || !previousFailure)) showToast(app, FETCH_FAILURE_TOASTS[result.reason]);
+    let hasShownToast = previousFailure?.hasShownToast ?? false;
+    if (isSelected && request?.isForeground && (request.isManual || !hasShownToast)) {
+      showToast(app, FETCH_FAILURE_TOASTS[result.reason]);
+      hasShownToast = true;
+    }
+    const failure = { reason: result.reason, failedAt: ports.clock.now(), hasShownToast };
+    setRefreshStatus(app, city, { isRefreshing: false, failure });
   }
 
   if (isSelected) await rebuildAlerts(app);

@@ -12,7 +12,7 @@ import { historyDaysAtom, snapshotsAtom } from './stored.ts';
 export interface RefreshStatus {
   isRefreshing: boolean;
   /** The outcome of the last completed refresh, or null if it succeeded. */
-  failure: { reason: FetchFailure; failedAt: Instant } | null;
+  failure: { reason: FetchFailure; failedAt: Instant; hasShownToast: boolean } | null;
 }
 
 export const IDLE_REFRESH_STATUS: RefreshStatus = { isRefreshing: false, failure: null };

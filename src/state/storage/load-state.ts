@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ScheduledAlertSchema } from '../../domain/alerts/scheduled-alert.ts';
-import { DEFAULT_SETTINGS, SettingsSchema, type Settings } from '../../domain/settings.ts';
+import { SettingsSchema, type Settings } from '../../domain/settings.ts';
 import { createValidItemsSchema } from '../../domain/valid-items-schema.ts';
 import { ForecastSnapshotSchema } from '../../domain/weather/forecast-snapshot.ts';
 import { HistoryDaySchema } from '../../domain/weather/history-day.ts';
@@ -43,15 +43,19 @@ export function loadState(app: App): Promise<void> {
     store.set(alertRecordsAtom, alertRecords ?? []);
     store.set(snapshotsAtom, snapshots);
     store.set(historyDaysAtom, historyDays);
-    store.set(settingsAtom, settings);
+    if (settings) store.set(settingsAtom, settings);
     store.set(isLoadedAtom, true);
   });
 }
 
-/** Restores `selectedCity` from `selectedCityId` when only the former is invalid. */
-async function readSettings(app: App): Promise<Settings> {
-  const settings = (await readRecord(app, SETTINGS_KEY, SettingsSchema)) ?? DEFAULT_SETTINGS;
-  if (settings.selectedCity || !settings.selectedCityId) return settings;
+/** When only one of `selectedCity` and `selectedCityId` is invalid, it is restored from the other. */
+async function readSettings(app: App): Promise<Settings | null> {
+  const settings = await readRecord(app, SETTINGS_KEY, SettingsSchema);
+  if (settings?.selectedCity) {
+    const selectedCityId = settings.selectedCity.id;
+    return settings.selectedCityId === selectedCityId ? settings : { ...settings, selectedCityId };
+  }
+  if (!settings?.selectedCityId) return settings;
   const catalog = await importCityCatalog();
   return { ...settings, selectedCity: catalog?.findCityById(settings.selectedCityId) ?? null };
 }
