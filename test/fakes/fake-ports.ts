@@ -3,9 +3,9 @@ import { createFakeBackgroundTask } from './fake-background-task.ts';
 import { createFakeClock } from './fake-clock.ts';
 import { createFakeLocator } from './fake-locator.ts';
 import { createFakeNetworkMonitor } from './fake-network-monitor.ts';
+import { createFakeScheduler } from './fake-scheduler.ts';
 import { createFakeSharer } from './fake-sharer.ts';
 import { createFakeWeatherClient } from './fake-weather-client.ts';
-import { createInMemoryScheduler } from './in-memory-scheduler.ts';
 import { createInMemoryStorage } from './in-memory-storage.ts';
 
 export type FakePorts = ReturnType<typeof createFakePorts>;
@@ -15,7 +15,7 @@ export function createFakePorts({ now }: { now: string }) {
   const clock = createFakeClock(now);
   return {
     weather: createFakeWeatherClient(clock.now),
-    scheduler: createInMemoryScheduler(clock.now),
+    scheduler: createFakeScheduler(clock.now),
     backgroundTask: createFakeBackgroundTask(),
     locator: createFakeLocator(),
     storage: createInMemoryStorage(),
