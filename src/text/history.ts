@@ -18,9 +18,7 @@ export function formatHistorySubtitle(cityName: string, rows: readonly HistoryRo
 }
 
 export function formatHistoryFailure(reason: FetchFailure): string {
-  return reason === 'offline'
-    ? 'Connect to load the missing days.'
-    : "Couldn't load every day. Pull down to try again.";
+  return reason === 'offline' ? 'Connect to load the missing days.' : "Couldn't load every day.";
 }
 
 export function describeHistoryChart(rows: readonly HistoryRow[]): string {

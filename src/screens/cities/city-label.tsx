@@ -9,7 +9,7 @@ import { Text } from '../../ui/text.tsx';
 export function CityLabel({ city, isSelected }: { city: City; isSelected: boolean }): ReactNode {
   return (
     <View>
-      <Row gap="xs">
+      <Row wraps gap="xs">
         <Text weight="medium">{city.name}</Text>
         {isSelected && <Icon name="check" size={18} />}
       </Row>

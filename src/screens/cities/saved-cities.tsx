@@ -32,6 +32,7 @@ export function SavedCities({ onSelect }: { onSelect: (city: City) => void }): R
   return (
     <View>
       <TableRow
+        hasLongLabel
         style={styles.headings}
         label={<Heading>{CITIES_TEXT.saved}</Heading>}
         columns={isNarrow ? [] : kinds}

@@ -18,7 +18,7 @@ import {
 import { formatAbsentEvent, formatSlotName } from '../../text/event-name.ts';
 import { formatRefreshFailure } from '../../text/freshness.ts';
 import { formatTime } from '../../text/time.ts';
-import { Touchable } from '../../ui/controls/touchable.tsx';
+import { DescribedTouchable } from '../../ui/controls/described-touchable.tsx';
 import { TableRow } from '../../ui/layout/table-row.tsx';
 import { useLayout } from '../../ui/layout/use-layout.ts';
 import { Score } from '../../ui/score/score.tsx';
@@ -50,13 +50,17 @@ export function SavedCityRow({ row, comparison, onSelect }: SavedCityRowProps): 
   return (
     <View testID="saved-city">
       <View style={styles.row}>
-        <Touchable
-          aria-label={description}
+        <DescribedTouchable
+          description={description}
           pressedColor="raised"
           onPress={() => onSelect(city)}
           style={styles.city}
         >
-          <TableRow label={<CityLabel city={city} isSelected={isSelected} />} columns={comparison.kinds}>
+          <TableRow
+            hasLongLabel
+            label={<CityLabel city={city} isSelected={isSelected} />}
+            columns={comparison.kinds}
+          >
             {(kind) => (
               <ComparedEvent
                 row={row}
@@ -65,7 +69,7 @@ export function SavedCityRow({ row, comparison, onSelect }: SavedCityRowProps): 
               />
             )}
           </TableRow>
-        </Touchable>
+        </DescribedTouchable>
         <StarButton city={city} />
       </View>
       {failure && (

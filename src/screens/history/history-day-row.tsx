@@ -10,7 +10,7 @@ import { EVENT_LABELS } from '../../text/labels.ts';
 import { NO_SCORE } from '../../text/score.ts';
 import { formatTime } from '../../text/time.ts';
 import { formatPercent } from '../../text/units.ts';
-import { Touchable } from '../../ui/controls/touchable.tsx';
+import { DescribedTouchable } from '../../ui/controls/described-touchable.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout/row.tsx';
 import { TableRow } from '../../ui/layout/table-row.tsx';
@@ -55,8 +55,8 @@ export function HistoryDayRow({ row, isExpanded, onToggle }: HistoryDayRowProps)
 
   return (
     <View testID="history-row" style={isExpanded && styles.expanded}>
-      <Touchable
-        aria-label={describeHistoryRow(row, clockFormat)}
+      <DescribedTouchable
+        description={describeHistoryRow(row, clockFormat)}
         aria-expanded={isExpanded}
         pressedColor="raised"
         onPress={() => onToggle(row.date)}
@@ -68,7 +68,7 @@ export function HistoryDayRow({ row, isExpanded, onToggle }: HistoryDayRowProps)
         <View style={styles.chevron}>
           <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} color="soft" />
         </View>
-      </Touchable>
+      </DescribedTouchable>
       {isExpanded && (
         <View style={styles.details}>
           <HistoryDayDetails row={row} />
@@ -115,6 +115,13 @@ function EventSummary({ row, kind }: { row: HistoryRow; kind: EventKind }): Reac
 const styles = StyleSheet.create({
   summary: { ...ROW_PADDING, minHeight: 55, justifyContent: 'center' },
   expanded: { backgroundColor: colors.raised },
-  chevron: { position: 'absolute', right: spacing.md },
+  chevron: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '100%',
+    justifyContent: 'center',
+    paddingLeft: spacing.xxs,
+  },
   details: { ...ROW_PADDING, paddingTop: 0, paddingBottom: spacing.md, gap: spacing.sm },
 });

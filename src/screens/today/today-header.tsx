@@ -12,12 +12,15 @@ import { formatUpdatedAt, UPDATING } from '../../text/freshness.ts';
 import { formatShareAction, formatShareText, TODAY_TEXT } from '../../text/today.ts';
 import { IconButton } from '../../ui/controls/icon-button.tsx';
 import { Row, SplitRow } from '../../ui/layout/row.tsx';
+import { useLayout } from '../../ui/layout/use-layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useApp } from '../shell/app-provider.tsx';
 import { useTimeFormat } from '../shell/use-time-format.ts';
 import { SourceNotice } from '../shell/weather-credit.tsx';
 import { CityButton } from './city-button.tsx';
+
+const MAX_TITLE_LENGTH = 20;
 
 interface TodayHeaderProps {
   forecast: CityForecast;
@@ -29,13 +32,17 @@ export function TodayHeader({ forecast, focusEvent }: TodayHeaderProps): ReactNo
   const now = useAtomValue(nowAtom);
   const { isRefreshing } = useAtomValue(refreshStatusAtom);
   const format = useTimeFormat(forecast);
+  const { textScale } = useLayout();
   const { city, snapshot, days } = forecast;
 
   return (
     <View>
       <Row gap="xxs">
         <Row style={styles.city}>
-          <CityButton name={city.name} variant="title" />
+          <CityButton
+            name={city.name}
+            variant={city.name.length * textScale > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          />
         </Row>
         {focusEvent && (
           <IconButton

@@ -21,7 +21,6 @@ import { colors, spacing } from '../../ui/tokens.ts';
 import { WEEK_CELL_HEIGHT, WeekCellButton } from './week-cell-button.tsx';
 
 const MIN_DAY_WIDTH = 38;
-const ROW_ICONS_MIN_WIDTH = 360;
 
 interface WeekCardProps {
   forecast: CityForecast;
@@ -33,7 +32,7 @@ interface WeekCardProps {
 export function WeekCard({ forecast, focusEvent, onSelect }: WeekCardProps): ReactNode {
   const now = useAtomValue(nowAtom);
   const metric = useAtomValue(alertMetricAtom);
-  const { textScale, effectiveWidth, isNarrow } = useLayout();
+  const { textScale, isSmall, isNarrow } = useLayout();
   const { days, best, bestOfOtherKind } = buildWeekOutlook(forecast, metric, now);
   const hasColorMark = days.some((day) => day.sunrise.hasBestColorChance || day.sunset.hasBestColorChance);
   const metricNote = formatMetricNote(metric);
@@ -45,7 +44,7 @@ export function WeekCard({ forecast, focusEvent, onSelect }: WeekCardProps): Rea
         {best && <Text weight="medium">{formatBestEvent(best, forecast)}</Text>}
       </SplitRow>
       <View style={styles.grid}>
-        {effectiveWidth >= ROW_ICONS_MIN_WIDTH && (
+        {!isSmall && (
           <View style={styles.rowIcons}>
             {EVENT_KINDS.map((kind) => (
               <Row key={kind} style={{ height: WEEK_CELL_HEIGHT * textScale }}>

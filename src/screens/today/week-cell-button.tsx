@@ -5,7 +5,7 @@ import type { EventKey } from '../../domain/forecast/focus.ts';
 import type { WeekCell } from '../../domain/forecast/week-outlook.ts';
 import { EVENT_LABELS } from '../../text/labels.ts';
 import { describeWeekCell, WEEK_TEXT } from '../../text/week.ts';
-import { Touchable } from '../../ui/controls/touchable.tsx';
+import { DescribedTouchable } from '../../ui/controls/described-touchable.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { useLayout } from '../../ui/layout/use-layout.ts';
 import { Score } from '../../ui/score/score.tsx';
@@ -24,9 +24,9 @@ interface WeekCellButtonProps {
 export function WeekCellButton({ cell, forecast, isSelected, onSelect }: WeekCellButtonProps): ReactNode {
   const { textScale } = useLayout();
   return (
-    <Touchable
+    <DescribedTouchable
       testID="outlook-event"
-      aria-label={describeWeekCell(cell, forecast)}
+      description={describeWeekCell(cell, forecast)}
       disabled={!cell.isUpcoming}
       pressedColor="raised"
       onPress={() => onSelect(cell)}
@@ -40,7 +40,7 @@ export function WeekCellButton({ cell, forecast, isSelected, onSelect }: WeekCel
       {cell.event ? (
         <Score name={EVENT_LABELS[cell.kind]} score={cell.score} size="cell" isMuted={!cell.isUpcoming} />
       ) : (
-        <Text variant="caption" color="soft">
+        <Text variant="caption" color="soft" isCentered>
           {WEEK_TEXT.absentEvent}
         </Text>
       )}
@@ -49,13 +49,12 @@ export function WeekCellButton({ cell, forecast, isSelected, onSelect }: WeekCel
           <Icon name="skyColor" size={10} color="golden" isFilled />
         </View>
       )}
-    </Touchable>
+    </DescribedTouchable>
   );
 }
 
 const styles = StyleSheet.create({
   cell: {
-    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.inner,
     borderWidth: 1,
@@ -63,5 +62,5 @@ const styles = StyleSheet.create({
   },
   best: { borderColor: colors.edge },
   selected: { backgroundColor: colors.raised },
-  colorMark: { position: 'absolute', top: 1, right: 1 },
+  colorMark: { position: 'absolute', top: -6, right: 1 },
 });

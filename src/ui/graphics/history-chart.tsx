@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import type { HistoryRow } from '../../domain/forecast/history-rows.ts';
 import { BAND_MIN_SCORE, BANDS, getBand } from '../../domain/scores/band.ts';
@@ -13,6 +13,8 @@ import { colors, spacing, type ColorName } from '../tokens.ts';
 const AXIS_WIDTH = 40;
 const PAIR_GAP = 3;
 const STUB_HEIGHT = 4;
+// BarChart contains an unnamed Pressable, which would be a tab stop on the web.
+const INERT_PROPS = Platform.select({ web: { inert: true } });
 
 interface HistoryChartProps {
   rows: readonly HistoryRow[];
@@ -48,7 +50,11 @@ export function HistoryChart({ rows, description }: HistoryChartProps): ReactNod
             </Text>
           </View>
         ))}
-        <View style={styles.plot} onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}>
+        <View
+          {...INERT_PROPS}
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
+        >
           <BarChart
             data={bars}
             width={plotWidth}

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   track: {
     height: TRACK_HEIGHT,
     marginTop: spacing.sm,
-    marginBottom: spacing.md,
+    marginBottom: spacing.lg,
     borderRadius: radius.pill,
     backgroundColor: colors.line,
   },
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     backgroundColor: colors.great,
   },
-  now: { position: 'absolute', top: -5, width: 2, height: 28, marginLeft: -1, backgroundColor: colors.text },
+  now: { position: 'absolute', top: -5, width: 2, height: 32, marginLeft: -1, backgroundColor: colors.text },
   swatch: { width: 9, height: 9 },
   labelRow: { flexDirection: 'row' },
 });

@@ -10,7 +10,7 @@ import { useLayout } from './use-layout.ts';
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {children}
     </View>
   );

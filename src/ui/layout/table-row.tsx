@@ -7,6 +7,8 @@ interface TableRowProps<Column extends string> {
   label: ReactNode;
   columns: readonly Column[];
   children: (column: Column) => ReactNode;
+  /** Gives the label a line of its own on a small phone, where a third of the width would break its words. */
+  hasLongLabel?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,12 +17,13 @@ export function TableRow<Column extends string>({
   label,
   columns,
   children: renderCell,
+  hasLongLabel = false,
   style,
 }: TableRowProps<Column>): ReactNode {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isSmall } = useLayout();
   return (
     <View style={[styles.row, !isNarrow && styles.sideBySide, style]}>
-      <View style={!isNarrow && styles.cell}>{label}</View>
+      <View style={isNarrow || (isSmall && hasLongLabel) ? styles.fullWidth : styles.cell}>{label}</View>
       {columns.map((column) => (
         <View key={column} style={!isNarrow && styles.cell}>
           {renderCell(column)}
@@ -32,6 +35,7 @@ export function TableRow<Column extends string>({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   cell: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

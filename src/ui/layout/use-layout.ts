@@ -1,13 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { BROWSER_TEXT_SCALE } from '../browser-text-scale';
 
+const SMALL_MAX_WIDTH = 360;
 const NARROW_MAX_WIDTH = 315;
 const WIDE_MIN_WIDTH = 880;
 
 export interface Layout {
   textScale: number;
-  /** The window width that would leave the same room for text of the default size. */
-  effectiveWidth: number;
+  /** A small phone, or a regular one with slightly larger text. */
+  isSmall: boolean;
   /** The text is too large for tables and side-by-side content, which then stack. */
   isNarrow: boolean;
   /** There is room for a navigation rail and two columns. */
@@ -20,7 +21,7 @@ export function useLayout(): Layout {
   const effectiveWidth = width / textScale;
   return {
     textScale,
-    effectiveWidth,
+    isSmall: effectiveWidth < SMALL_MAX_WIDTH,
     isNarrow: effectiveWidth < NARROW_MAX_WIDTH,
     isWide: effectiveWidth >= WIDE_MIN_WIDTH,
   };
