@@ -10,6 +10,7 @@ const threshold = fc.constantFrom(0, 50, 70, 85, 100);
 const city = fc.constantFrom(...CITIES);
 
 const weather = fc.record({
+  maxDayCount: fc.constantFrom(7, 7, 3, 1),
   shiftMinutes: fc.integer({ min: -6, max: 6 }),
   skyIndexes: fc.array(fc.constantFrom(0, 0, 1, 1, 2, 3), { minLength: 1, maxLength: 3 }),
 });

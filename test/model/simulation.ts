@@ -43,7 +43,8 @@ export class Simulation {
     };
     return {
       releaseResponses: client.releaseResponses,
-      fetchForecast: (city, dayCount) => {
+      fetchForecast: (city, requestedDayCount) => {
+        const dayCount = Math.min(requestedDayCount, this.weather.maxDayCount);
         const forecast = buildForecast(city, this.weather, this.now, dayCount);
         this.inFlightResponses.push({ city, forecast: this.fetchFailure ? null : forecast });
         prepareResponse(city, forecast.dayStubs);
