@@ -36,8 +36,11 @@ function generateSeries(dataset: Dataset, point: Coordinates, start: Instant): H
   const hours = Array.from({ length: HOUR_COUNT }, (_, index) =>
     generateHour(point, start + index * HOUR_MS, view),
   );
-  return createHourlySeries(start, DATASET_VARIABLES[dataset], (variable) =>
-    hours.map((hour) => hour[variable]),
+  return createHourlySeries(
+    start,
+    HOUR_COUNT,
+    DATASET_VARIABLES[dataset],
+    (variable, index) => hours[index]?.[variable] ?? null,
   );
 }
 

@@ -5,8 +5,8 @@ import { getPeriodStart, QUARTER_HOUR_MS } from '../period.ts';
 import type { EncodedBody } from './http-response.ts';
 import type { Query } from './query.ts';
 
-const MAX_CITY_COUNT = 4000;
-const MAX_TOTAL_URL_LENGTH = 2_000_000;
+const MAX_CITY_COUNT = 2500;
+const MAX_TOTAL_URL_LENGTH = 1_000_000;
 
 export interface ResponseCache {
   /** Calls `parseQuery` only for a new `url`, because matching a city costs more than sending a body. */

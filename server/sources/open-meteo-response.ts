@@ -26,7 +26,7 @@ const ConsecutiveHoursSchema = v.pipe(
 );
 
 const LocationsSchema = v.array(
-  v.object({ hourly: v.objectWithRest({ time: ConsecutiveHoursSchema }, v.array(v.unknown())) }),
+  v.object({ hourly: v.objectWithRest({ time: ConsecutiveHoursSchema }, v.instance(Array)) }),
 );
 
 /** Returns null when `body` is not an hourly response with Unix timestamps. */
@@ -36,10 +36,11 @@ export function parseOpenMeteoResponse(body: unknown, variables: readonly Variab
   if (!result.success) return null;
 
   return result.output.map(({ hourly }) =>
-    createHourlySeries(hourly.time[0] * SECOND_MS, variables, (variable) => {
+    createHourlySeries(hourly.time[0] * SECOND_MS, hourly.time.length, variables, (variable, hourIndex) => {
       const { name, schema } = OPEN_METEO_VARIABLES[variable];
+      const value = hourly[name]?.[hourIndex];
       // One value out of range would make the app reject the whole forecast, so it counts as missing.
-      return (hourly[name] ?? []).map((value) => (v.is(schema, value) ? value : null));
+      return v.is(schema, value) ? value : null;
     }),
   );
 }

@@ -13,37 +13,51 @@ export type Variable =
   | 'windKph'
   | 'aod';
 
-type Column = Int8Array | Float32Array;
+/** One row of `variables` for each hour. Typed arrays, because cached series dominate the memory. */
+interface Table {
+  variables: readonly Variable[];
+  values: Int8Array | Float32Array;
+}
 
 /** The values at one point, for consecutive whole UTC hours from `start`. Read it with getValue. */
 export interface HourlySeries {
   start: Instant;
-  columns: Partial<Record<Variable, Column>>;
+  tables: readonly Table[];
 }
 
 /** Encodes null in a typed array. It is below the range of every variable. */
 const MISSING = -128;
-const INT8_MAX = 127;
 
+/** Percentages are stored as integers of one byte. */
 export function createHourlySeries(
   start: Instant,
-  variables: readonly Variable[],
-  listValues: (variable: Variable) => readonly (number | null)[],
+  hourCount: number,
+  allVariables: readonly Variable[],
+  readValue: (variable: Variable, hourIndex: number) => number | null,
 ): HourlySeries {
-  const columns = variables.map((variable) => [variable, packColumn(listValues(variable))]);
-  return { start, columns: Object.fromEntries(columns) };
-}
+  const percentVariables = allVariables.filter((variable) => variable.endsWith('Pct'));
+  const otherVariables = allVariables.filter((variable) => !variable.endsWith('Pct'));
+  const tables = [
+    { variables: percentVariables, values: new Int8Array(hourCount * percentVariables.length) },
+    { variables: otherVariables, values: new Float32Array(hourCount * otherVariables.length) },
+  ].filter((table) => table.variables.length > 0);
 
-// Cached series dominate the memory of the process, and most of their values are whole percentages.
-function packColumn(values: readonly (number | null)[]): Column {
-  const numbers = values.map((value) => value ?? MISSING);
-  const fitsInt8 = numbers.every((value) => Number.isInteger(value) && value <= INT8_MAX);
-  return fitsInt8 ? new Int8Array(numbers) : new Float32Array(numbers);
+  for (const { variables, values } of tables) {
+    variables.forEach((variable, columnIndex) => {
+      for (let hourIndex = 0; hourIndex < hourCount; hourIndex += 1) {
+        values[hourIndex * variables.length + columnIndex] = readValue(variable, hourIndex) ?? MISSING;
+      }
+    });
+  }
+  return { start, tables };
 }
 
 /** The value stamped with the whole hour nearest to `time`. A tie takes the later hour. */
 export function getValue(series: HourlySeries | undefined, variable: Variable, time: Instant): number | null {
-  const value = series?.columns[variable]?.[getHourIndex(series, time)] ?? MISSING;
+  const table = series?.tables.find(({ variables }) => variables.includes(variable));
+  if (!series || !table) return null;
+  const value =
+    table.values[getRowOffset(series, table, time) + table.variables.indexOf(variable)] ?? MISSING;
   // Rounding removes the float32 error: 18.4 is stored as 18.399999618.
   return value === MISSING ? null : Math.round(value * 1000) / 1000;
 }
@@ -57,12 +71,12 @@ export function interpolateValue(series: HourlySeries, variable: Variable, time:
 }
 
 export function hasValuesFrom(series: HourlySeries, time: Instant): boolean {
-  const firstIndex = Math.max(getHourIndex(series, time), 0);
-  return Object.values(series.columns).some((column) =>
-    column.subarray(firstIndex).some((value) => value !== MISSING),
-  );
+  return series.tables.some((table) => {
+    const offset = Math.max(getRowOffset(series, table, time), 0);
+    return table.values.subarray(offset).some((value) => value !== MISSING);
+  });
 }
 
-function getHourIndex({ start }: HourlySeries, time: Instant): number {
-  return Math.round((time - start) / HOUR_MS);
+function getRowOffset({ start }: HourlySeries, { variables }: Table, time: Instant): number {
+  return Math.round((time - start) / HOUR_MS) * variables.length;
 }

@@ -20,11 +20,11 @@ export interface SeriesCache {
 }
 
 export function createSeriesCache(queue: ProviderQueue, now: () => Instant): SeriesCache {
-  // An entry takes about 12 KB for weather, and 2 KB for the other datasets.
+  // Weather (10 KB each) for every city that the free tier can pay for, and the rest (2 KB each) for 2,000.
   const caches: Record<Dataset, LRUCache<string, CachedSeries>> = {
     weather: new LRUCache({ max: 8000 }),
-    lightPath: new LRUCache({ max: 30_000 }),
-    aerosol: new LRUCache({ max: 8000 }),
+    lightPath: new LRUCache({ max: 24_000 }),
+    aerosol: new LRUCache({ max: 2000 }),
   };
   const pendingFetches = new Map<string, Promise<Failure | null>>();
 

@@ -34,7 +34,12 @@ export function overrideValues(
 export function getNoisyValue(name: string, time: Instant, { lat, lon }: Coordinates): number | null {
   const variable = VARIABLES[name];
   if (!variable) return null;
-  const seed = ((time / HOUR_MS) % 1000) + 7 * lat + 13 * lon + 17 * variable.constant;
-  const fraction = Math.abs(Math.sin(seed) * 1e6) % 1;
+  const fraction = hashToFraction(time / HOUR_MS + 1e5 * (7 * lat + 13 * lon + 17 * variable.constant));
   return Math.round((fraction * variable.max) / variable.step) / (1 / variable.step);
+}
+
+/** Maps the integer part of `seed` to the range from 0 to 1. */
+function hashToFraction(seed: number): number {
+  const mixBits = (bits: number): number => Math.imul(bits ^ (bits >>> 15), 0x9e3779b1);
+  return (mixBits(mixBits(mixBits(seed))) >>> 0) / 2 ** 32;
 }

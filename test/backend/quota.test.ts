@@ -44,7 +44,7 @@ describe('budget', () => {
     // 90% of 150 calls pays for 20 cities twice a day (49), and for one busy city (79 more).
     const backend = await startTestBackend({ time: '2027-09-23T01:00Z', limits: { day: 150 } });
     const [busyCity, quietCity] = [CITIES[19], CITIES[18]];
-    for (const city of [...CITIES.slice(0, 20), busyCity, busyCity]) await backend.getForecast(city);
+    for (const city of [...CITIES.slice(0, 20), busyCity]) await backend.getForecast(city);
 
     backend.advanceTime(2 * HOUR_MS);
     const busyBody = await backend.getForecast(busyCity);

@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import packageJson from '../../package.json' with { type: 'json' };
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
+/** The heap limits of `npm run server`, which affect the measured memory and throughput. */
+const HEAP_OPTIONS = packageJson.scripts.server.match(/--max-\S+/g) ?? [];
 
 export interface ServerProcess {
   origin: string;
@@ -18,7 +21,7 @@ export function startServerProcess(
   command: readonly [script: string, ...scriptArguments: string[]],
   variables: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', ...command], {
+  const child = spawn(process.execPath, [...HEAP_OPTIONS, '--import', 'tsx', ...command], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...variables },
   });

@@ -16,22 +16,25 @@ const WEEK_START_DATES = DATES.filter((_, index) => index % 7 === 0);
 
 // The last city of a zone stays in the Map. It is the most polar one, whose events come nearest to midnight.
 const CITIES_BY_ABSOLUTE_LAT = listLargestCities(Infinity).sort((a, b) => Math.abs(a.lat) - Math.abs(b.lat));
-const CITY_BY_ZONE = new Map(CITIES_BY_ABSOLUTE_LAT.map((city) => [city.timeZone, city]));
+const ZONE_CITIES = [...new Map(CITIES_BY_ABSOLUTE_LAT.map((city) => [city.timeZone, city])).values()];
 
 // The value of each hour identifies it, so the sweep also shows that an event is scored on its nearest hour.
 const SERIES_START = Date.parse('2026-12-29T00:00Z');
-const HOUR_VALUES = Array.from({ length: (DATES.length + 6) * 24 }, (_, index) => index % 70);
-const WEATHER = {
-  series: { ...createHourlySeries(SERIES_START, DATASET_VARIABLES.weather, () => HOUR_VALUES), fetchedAt: 0 },
-  getLightPath: () => [],
-};
+const getHourValue = (hourIndex) => hourIndex % 70;
+const SERIES = createHourlySeries(
+  SERIES_START,
+  (DATES.length + 6) * 24,
+  DATASET_VARIABLES.weather,
+  (_variable, hourIndex) => getHourValue(hourIndex),
+);
+const WEATHER = { series: { ...SERIES, fetchedAt: 0 }, getLightPath: () => [] };
 
 function listExpectedEvents(city) {
   return DATES.flatMap((date) => {
     const sunTimes = computeExactSunTimes(city, date, getZoneOffsets(city.timeZone));
     return EVENT_KINDS.filter((kind) => sunTimes[kind] !== null).map((kind) => {
       const time = roundToMinute(sunTimes[kind]);
-      return `${date} ${kind} ${time} ${HOUR_VALUES[Math.round((time - SERIES_START) / HOUR_MS)]}`;
+      return `${date} ${kind} ${time} ${getHourValue(Math.round((time - SERIES_START) / HOUR_MS))}`;
     });
   });
 }
@@ -48,7 +51,8 @@ function listParsedEvents(city) {
 }
 
 test.each([
-  ['one city in every zone', [...CITY_BY_ZONE.values()]],
+  ['one city in every western zone', ZONE_CITIES.filter((city) => city.lon < 0)],
+  ['one city in every eastern zone', ZONE_CITIES.filter((city) => city.lon >= 0)],
   ['the 30 most polar cities', CITIES_BY_ABSOLUTE_LAT.slice(-30)],
 ])('every event of a year reaches the app as the same instant in %s', (_name, cities) => {
   for (const city of cities) {
