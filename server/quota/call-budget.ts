@@ -14,7 +14,7 @@ export const FREE_TIER_LIMITS: CallLimits = { minute: 600, hour: 5000, day: 9600
 export const NO_LIMITS: CallLimits = { minute: Infinity, hour: Infinity, day: Infinity };
 
 /** The share of each limit that optional calls may reach. The rest is reserved for first forecasts. */
-export const OPTIONAL_SHARE: Record<Period, number> = { minute: 0.5, hour: 0.8, day: 0.9 };
+const OPTIONAL_SHARE: Record<Period, number> = { minute: 0.5, hour: 0.8, day: 0.97 };
 
 export interface CallBudget {
   /** Counts `weight` calls and returns null, or counts nothing and returns the refusal. */

@@ -1,22 +1,30 @@
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../../src/domain/time/instant.ts';
 import { createCityDemand } from './city-demand.ts';
 
-test('cities rank by request count, and a tie goes to the one that was requested first', () => {
-  const demand = createCityDemand(() => 0);
+function replayRequests(cityIdsByTime) {
+  let currentTime = Date.parse('2027-09-23T00:00Z');
+  const demand = createCityDemand(() => currentTime);
+  for (const [time, cityIds] of Object.entries(cityIdsByTime)) {
+    currentTime = Date.parse(time);
+    for (const cityId of cityIds) demand.recordRequest(cityId);
+  }
+  return demand;
+}
 
-  ['a', 'b', 'c', 'c'].forEach(demand.recordRequest);
+test('cities rank by their number of requests', () => {
+  const demand = replayRequests({ '2027-09-23T12:05Z': ['a', 'b', 'c', 'c'] });
 
-  expect(['a', 'b', 'c'].map((cityId) => demand.getRank(cityId).rank)).toEqual([2, 3, 1]);
+  expect(['a', 'b', 'c'].map((cityId) => demand.getRank(cityId).rank)).toEqual([3, 3, 1]);
+});
+
+test('with one request each, the city that is requested sooner in its quarter hour ranks first', () => {
+  const demand = replayRequests({ '2027-09-23T12:09Z': ['a'], '2027-09-23T12:16Z': ['b'] });
+
+  expect(['a', 'b'].map((cityId) => demand.getRank(cityId).rank)).toEqual([2, 1]);
 });
 
 test('a city with a single request is no longer active on the next day', () => {
-  let time = 0;
-  const demand = createCityDemand(() => time);
-  ['a', 'b', 'b', 'b', 'b'].forEach(demand.recordRequest);
-
-  time = DAY_MS;
-  demand.recordRequest('c');
+  const demand = replayRequests({ '2027-09-23T12:05Z': ['a', 'b', 'b', 'b'], '2027-09-24T12:05Z': ['c'] });
 
   expect(demand.getRank('c')).toEqual({ rank: 2, activeCityCount: 2 });
 });

@@ -1,8 +1,8 @@
-import { DAY_MS, type Instant } from '../../src/domain/time/instant.ts';
-import { getPeriodEnd } from '../period.ts';
+import { DAY_MS, SECOND_MS, type Instant } from '../../src/domain/time/instant.ts';
+import { getPeriodEnd, getPeriodStart, QUARTER_HOUR_MS } from '../period.ts';
 
 export interface CityRank {
-  /** 1 is the most requested city. */
+  /** 1 is the most requested city. Tied cities share the last of their ranks. */
   rank: number;
   activeCityCount: number;
 }
@@ -12,7 +12,7 @@ export interface CityDemand {
   getRank(cityId: string): CityRank;
 }
 
-/** Counts requests by city. Counts halve each UTC day, and a city is active until its count is under 1. */
+/** Counts requests by city. Counts halve each UTC day, and a city that then falls below 1 is dropped. */
 export function createCityDemand(now: () => Instant): CityDemand {
   const requestCounts = new Map<string, number>();
   let nextDecayAt = getPeriodEnd(now(), DAY_MS);
@@ -27,19 +27,24 @@ export function createCityDemand(now: () => Instant): CityDemand {
 
   return {
     recordRequest(cityId) {
-      if (now() >= nextDecayAt) decayCounts();
-      requestCounts.set(cityId, (requestCounts.get(cityId) ?? 0) + 1);
+      const time = now();
+      if (time >= nextDecayAt) decayCounts();
+      requestCounts.set(cityId, (requestCounts.get(cityId) ?? 0) + getRequestWeight(time));
     },
     getRank(cityId) {
       const cityCount = requestCounts.get(cityId) ?? 0;
-      let rank = 1;
-      // A shared cache gives many busy cities the same count. The one that was requested first wins.
-      let isEarlierCity = true;
-      requestCounts.forEach((count, otherId) => {
-        if (otherId === cityId) isEarlierCity = false;
-        if (count > cityCount || (count === cityCount && isEarlierCity)) rank += 1;
-      });
+      let rank = 0;
+      for (const count of requestCounts.values()) if (count >= cityCount) rank += 1;
       return { rank, activeCityCount: requestCounts.size };
     },
   };
+}
+
+/**
+ * A shared cache forwards only the first request of each quarter hour, so plain counts would tie all busy
+ * cities. That request comes sooner for a busier city, so an early request counts more. The mean is 1.
+ */
+function getRequestWeight(time: Instant): number {
+  const elapsedMs = time - getPeriodStart(time, QUARTER_HOUR_MS);
+  return Math.log(QUARTER_HOUR_MS / Math.max(elapsedMs, SECOND_MS));
 }

@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/instant.ts';
 import type { WeatherSource } from '../sources/source.ts';
-import { OPTIONAL_SHARE } from './call-budget.ts';
 import type { CityRank } from './city-demand.ts';
 
 /** The ages at which a city's data is fetched again. */
@@ -16,6 +15,8 @@ const BUSY: RefreshPolicy = { weatherMaxAgeMs: HOUR_MS, extrasMaxAgeMs: 6 * HOUR
 
 /** Two paths of four points, and the cells that the sun's azimuth drifts into over 14 days. */
 const TYPICAL_LIGHT_PATH_POINT_COUNT = 12;
+/** The rest pays for new cities and for changes of rank. */
+const PLANNED_BUDGET_SHARE = 0.9;
 
 /** In order of rank, the budget first raises every city from MINIMAL to QUIET, then from QUIET to BUSY. */
 export function selectRefreshPolicy(
@@ -31,7 +32,7 @@ export function selectRefreshPolicy(
   /** Whether the budget pays for `upper` down to this rank and for `lower` below it. */
   const isAffordable = (upper: RefreshPolicy, lower: RefreshPolicy): boolean =>
     rank * getDailyCost(upper) + (activeCityCount - rank) * getDailyCost(lower) <=
-    callsPerDay * OPTIONAL_SHARE.day;
+    callsPerDay * PLANNED_BUDGET_SHARE;
 
   if (isAffordable(BUSY, QUIET)) return BUSY;
   return isAffordable(QUIET, MINIMAL) ? QUIET : MINIMAL;
