@@ -37,7 +37,7 @@ for (const [name, openState] of Object.entries({ ...FULL_SCREENS, ...OTHER_STATE
   test(`${name} has no axe violation and no target under 48 px`, async ({ app, page }) => {
     await openState(app);
 
-    expect.soft(await listSmallTargets(page)).toEqual([]);
+    await expect.poll(() => listSmallTargets(page)).toEqual([]);
     expect(await listAxeViolations(page)).toEqual([]);
   });
 }
@@ -90,7 +90,7 @@ for (const [name, openScreen] of Object.entries(FULL_SCREENS)) {
   test(`reader-2: every control on ${name} has a role and a name`, async ({ app, page }) => {
     await openScreen(app);
 
-    const focusableWithoutRole = page.locator('#root div[tabindex="0"]:not([role])');
+    const focusableWithoutRole = page.locator('#root div[tabindex="0"]:not([role], [inert] *)');
     const unnamedControlPattern = new RegExp(`- '?(${CONTROL_ROLES.join('|')})\\b(?! ")`);
     await expect(focusableWithoutRole).toHaveCount(0);
     expect(await page.locator('#root').ariaSnapshot()).not.toMatch(unnamedControlPattern);

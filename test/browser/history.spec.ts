@@ -77,6 +77,18 @@ test('the next open requests only the date that failed', async ({ app, backend, 
   expect(backend.historyRequests).toEqual(['2027-09-17']);
 });
 
+test('"Try again" loads the dates that failed', async ({ app, backend }) => {
+  backend.errorResponse = { status: 403 };
+  await app.open({ path });
+  await expect(app.getText(/refused the request/)).toBeVisible();
+  await expect(app.getButton('Try again')).toBeVisible();
+  backend.errorResponse = null;
+
+  await app.getButton('Try again').click();
+
+  await expect(app.getButton('Friday 17 September')).toBeVisible();
+});
+
 test('offline with no cache, every day says "No data"', async ({ app, device }) => {
   await device.disconnectNetwork();
 

@@ -81,7 +81,7 @@ test.describe('a failing backend', () => {
     });
   }
 
-  test('a request times out after 10 s and is retried once', async ({ app, backend, page }) => {
+  test('a request that times out is retried once', async ({ app, backend, page }) => {
     backend.holdResponses();
 
     await app.refreshForecast();

@@ -18,6 +18,8 @@ function recordStorageWrites(page) {
 }
 
 async function dragSlider(slider, fromValue, toValue) {
+  // A slider has no width until it has measured its container.
+  await expect(slider).toBeVisible();
   const { mouse } = slider.page();
   const { x, y, width, height } = await slider.boundingBox();
   await mouse.move(x + (width * fromValue) / 100, y + height / 2);
