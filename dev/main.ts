@@ -10,6 +10,8 @@ if (Platform.OS === 'web') {
   // The fixture server serves an exported build itself.
   const ports = createPorts(__DEV__ ? getDevelopmentBackendUrl() : location.origin);
   const scheduler = createInMemoryScheduler(ports.clock.now);
+  // A phone remembers the permission over a restart, but this scheduler does not.
+  scheduler.access.permission = 'granted';
   mountAlertPanel(scheduler);
   start({ ...ports, scheduler });
   registerServiceWorker();

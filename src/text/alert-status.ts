@@ -39,10 +39,12 @@ const NO_ALERT_TEXT: Record<NoAlertReason, StatusText> = {
 
 export function formatAlertStatus(status: AlertStatus, today: LocalDate, format: TimeFormat): StatusText {
   if (status.type !== 'scheduled') return NO_ALERT_TEXT[status.reason];
-  const { kind, time } = status.nextAlert;
+  // The alert's own offsets outlive a cleared cache, and may be newer than the bundled zone table.
+  const { kind, time, utcOffsets } = status.nextAlert;
+  const alertFormat = { ...format, utcOffsets };
   return {
-    title: `Next alert: ${formatAlertTime(status.nextAlert, today, format)}`,
-    detail: `For the ${kind} at ${formatTime(time, format)}`,
+    title: `Next alert: ${formatAlertTime(status.nextAlert, today, alertFormat)}`,
+    detail: `For the ${kind} at ${formatTime(time, alertFormat)}`,
   };
 }
 

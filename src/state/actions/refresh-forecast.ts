@@ -45,6 +45,13 @@ export function refreshForecast(app: App, city: City, trigger: RefreshTrigger): 
   return request.completion;
 }
 
+/** A fresh cache causes no request that could fail, so only the network state can show the offline banner. */
+export async function recordOfflineState(app: App, city: City): Promise<void> {
+  if ((await app.ports.network.isConnected()) || getRefreshStatus(app, city).isRefreshing) return;
+  const failure = { reason: 'offline', failedAt: app.ports.clock.now(), hasShownToast: false } as const;
+  setRefreshStatus(app, city, { isRefreshing: false, failure });
+}
+
 async function runRefresh(app: App, city: City): Promise<void> {
   const { store, ports, cacheVersion } = app;
   const previousFailure = getRefreshStatus(app, city).failure;

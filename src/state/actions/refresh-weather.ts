@@ -3,7 +3,12 @@ import { refreshStatusAtom } from '../atoms/forecast.ts';
 import { historyStatusAtom } from '../atoms/history.ts';
 import { savedCitiesAtom, selectedCityAtom } from '../atoms/settings.ts';
 import { visibleScreenAtom } from '../atoms/visible-screen.ts';
-import { isRefreshDue, refreshForecast, type RefreshTrigger } from './refresh-forecast.ts';
+import {
+  isRefreshDue,
+  recordOfflineState,
+  refreshForecast,
+  type RefreshTrigger,
+} from './refresh-forecast.ts';
 import { refreshHistory } from './refresh-history.ts';
 
 /** Refreshes whatever is due: the selected city, and the saved cities while Cities is visible. */
@@ -19,6 +24,7 @@ async function refreshSelectedCity(app: App, trigger: RefreshTrigger): Promise<v
 
   const isDue = isRefreshDue(app, city, trigger);
   if (isDue) await refreshForecast(app, city, trigger);
+  else if (trigger === 'open') await recordOfflineState(app, city);
 
   // History follows the forecast, so that a failing backend does not get seven more requests.
   if (app.cacheVersion !== cacheVersion || store.get(refreshStatusAtom).failure) return;

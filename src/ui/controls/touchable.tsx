@@ -20,7 +20,7 @@ export function Touchable({
   return (
     <Pressable
       {...props}
-      {...(role === 'switch' || role === 'radio' ? createKeyboardProps({ ' ': onPress }) : null)}
+      {...(['switch', 'radio', 'tab'].includes(role) ? createKeyboardProps({ ' ': onPress }) : null)}
       role={role}
       onPress={onPress}
       style={({ pressed }) => [style, pressed && { backgroundColor: colors[pressedColor] }]}
