@@ -31,7 +31,7 @@ export function createWeatherLoader(
     points: readonly Coordinates[],
     maxAgeMs?: number,
   ): Promise<Failure | null> {
-    const expiredPoints = points.filter((point) => !cache.getSeries(getDataset(kind), point, maxAgeMs));
+    const expiredPoints = points.filter((point) => cache.isExpired(getDataset(kind), point, maxAgeMs));
     if (expiredPoints.length === 0) return null;
     const failure = await cache.updateSeries(kind, expiredPoints);
     if (!failure) onUpdate(city);

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_TIMEOUTS } from '../../server/options.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time/instant.ts';
-import { getConstantValue } from './fake-values.ts';
+import { getConstantValue, overrideValues } from './fake-values.ts';
 import * as faults from './provider-faults.ts';
 import { findCity, startTestBackend } from './test-backend.ts';
 
@@ -73,6 +73,35 @@ describe('when the provider hangs', () => {
 
   test("the default timeouts add up to less than the app's 10 s", () => {
     expect(DEFAULT_TIMEOUTS.requiredMs + DEFAULT_TIMEOUTS.optionalMs).toBeLessThan(10 * SECOND_MS);
+  });
+});
+
+describe('when a refresh has lost a variable', () => {
+  async function startDegradedBackend() {
+    const backend = await startTestBackend({ time: '2027-09-23T12:00Z' });
+    await backend.getForecast(LISBON);
+    backend.provider.getValue = overrideValues({ precipitation_probability: () => null });
+    backend.advanceTime(HOUR_MS);
+    return backend;
+  }
+
+  test('the city keeps its complete weather, with its true age', async () => {
+    const backend = await startDegradedBackend();
+
+    const { forecast, source } = await backend.getForecast(LISBON);
+
+    expect(forecast.forecastday[0].hour[0].chance_of_rain).toBe(0);
+    expect(source.fetched_at).toBe(Date.parse('2027-09-23T12:00Z'));
+  });
+
+  test('the next refresh comes no sooner than usual', async () => {
+    const backend = await startDegradedBackend();
+
+    await backend.getForecast(LISBON);
+    backend.advanceTime(59 * MINUTE_MS);
+    await backend.getForecast(LISBON);
+
+    expect(backend.listProviderRequests('weather')).toHaveLength(2);
   });
 });
 
