@@ -29,9 +29,9 @@ export function createApp(options: BackendOptions): Hono {
     const query = responseCache.getQuery(request.url, () => parseQuery(request.query(), now()));
     demand.recordRequest(query.city.id);
 
-    const createResponse = (body: EncodedBody): Response => createCacheableResponse(body, request, now());
     const cachedBody = responseCache.getBody(query);
-    return cachedBody ? createResponse(cachedBody) : loadBody(query).then(createResponse);
+    if (cachedBody) return createCacheableResponse(cachedBody, request, now());
+    return loadBody(query).then((body) => createCacheableResponse(body, request, now()));
   }
 
   async function loadBody(query: Query): Promise<EncodedBody> {
