@@ -10,7 +10,7 @@ export const ForecastSnapshotSchema = v.object({
   fetchedAt: InstantSchema,
   /** When the backend received the weather from its provider. It is only displayed. */
   sourceFetchedAt: v.nullable(InstantSchema),
-  /** Text that the backend asks the app to display beside its data, such as "Sample weather". */
+  /** Text that the backend asks the app to display beside its data. */
   sourceNotice: v.nullable(v.string()),
   /** The backend's offsets over `dates`, which take precedence over the bundled zone table. */
   utcOffsets: v.nullable(UtcOffsetsSchema),
