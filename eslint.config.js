@@ -46,7 +46,7 @@ const DEVICE_TIME_ZONE = [
 const SYSTEM_CLOCK = { object: 'Date', property: 'now', message: 'Take the time from the Clock port.' };
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'test-results']),
   expoConfig,
   restrictImports('src/app', ['screens']),
   restrictImports('src/screens', ['ui', 'text', 'state', 'domain']),
