@@ -50,9 +50,11 @@ const config: ExpoConfig = {
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single' },
   plugins: [
-    'expo-router',
+    // start() passes the routes in one synchronous context.
+    ['expo-router', { asyncRoutes: false }],
     'expo-background-task',
     [
       'expo-font',

@@ -1,6 +1,6 @@
-import { getDefaultConfig } from 'expo/metro-config';
+import { createMetroConfig } from './scripts/metro-config.js';
 
-const config = getDefaultConfig(import.meta.dirname);
+const config = createMetroConfig(import.meta.dirname);
 const { getTransformOptions } = config.transformer;
 
 function assertHttpsBackendUrl(platform) {

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { getDefaultConfig } from 'expo/metro-config';
+import { createMetroConfig } from '../scripts/metro-config.js';
 
 // The app's source and node_modules are in the parent directory.
 export default {
-  ...getDefaultConfig(import.meta.dirname),
+  ...createMetroConfig(import.meta.dirname),
   watchFolders: [path.dirname(import.meta.dirname)],
 };

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { BROWSER_TEXT_SCALE } from './browser-text-scale';
 import {
   colors,
@@ -32,7 +37,6 @@ export function Text({
 }: TextProps): ReactNode {
   const font = typography[variant];
   const maxScale = maxFontSizeMultiplier ?? font.maxScale;
-  const scale = Math.min(BROWSER_TEXT_SCALE, maxScale);
   return (
     <NativeText
       {...props}
@@ -41,18 +45,37 @@ export function Text({
         styles.text,
         isNumeric && styles.numeric,
         isCentered && styles.centered,
-        {
-          color: colors[color],
-          fontSize: font.size * scale,
-          lineHeight: font.lineHeight * scale,
-          fontWeight: fontWeights[weight ?? font.weight],
-        },
+        variantStyles[variant],
+        colorStyles[color],
+        weightStyles[weight ?? font.weight],
+        maxScale < BROWSER_TEXT_SCALE && getSizeStyle(font, maxScale),
         style,
       ]}
     />
   );
 }
 
+function getSizeStyle(
+  { size, lineHeight }: { size: number; lineHeight: number },
+  maxScale: number,
+): TextStyle {
+  const scale = Math.min(BROWSER_TEXT_SCALE, maxScale);
+  return { fontSize: size * scale, lineHeight: lineHeight * scale };
+}
+
+/** Creates one style per token. On the web these become CSS classes, which render faster than inline styles. */
+function createTokenStyles<Token>(
+  tokens: Record<string, Token>,
+  toStyle: (token: Token) => TextStyle,
+): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(tokens).map(([name, token]) => [name, toStyle(token)])),
+  );
+}
+
+const variantStyles = createTokenStyles(typography, (font) => getSizeStyle(font, font.maxScale));
+const colorStyles = createTokenStyles(colors, (color) => ({ color }));
+const weightStyles = createTokenStyles(fontWeights, (fontWeight) => ({ fontWeight }));
 const styles = StyleSheet.create({
   text: { fontFamily: FONT_FAMILY, letterSpacing: -0.15, flexShrink: 1 },
   numeric: { fontVariant: ['tabular-nums'] },

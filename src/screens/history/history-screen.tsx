@@ -16,6 +16,7 @@ import { Button } from '../../ui/controls/button.tsx';
 import { HistoryChart } from '../../ui/graphics/history-chart.tsx';
 import { Card } from '../../ui/layout/card.tsx';
 import { Column, Columns } from '../../ui/layout/columns.tsx';
+import { Deferred } from '../../ui/layout/deferred.tsx';
 import { Screen, ScreenTitle, useContentStyle } from '../../ui/layout/screen.tsx';
 import { useApp } from '../shell/app-provider.tsx';
 import { usePullToRefresh } from '../shell/use-pull-to-refresh.tsx';
@@ -53,7 +54,9 @@ export function HistoryScreen(): ReactNode {
             </Card>
           </Column>
           <Column>
-            <HistoryList rows={rows} />
+            <Deferred key={city.id}>
+              <HistoryList rows={rows} />
+            </Deferred>
           </Column>
         </Columns>
         <WeatherCredit>

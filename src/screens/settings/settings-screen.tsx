@@ -6,6 +6,7 @@ import { SCREEN_TITLES } from '../../text/shell.ts';
 import { ActionRow } from '../../ui/controls/list-row.tsx';
 import { Card } from '../../ui/layout/card.tsx';
 import { Column, Columns } from '../../ui/layout/columns.tsx';
+import { Deferred } from '../../ui/layout/deferred.tsx';
 import { Screen, ScreenTitle, useContentStyle } from '../../ui/layout/screen.tsx';
 import { useApp } from '../shell/app-provider.tsx';
 import { useScreenShown } from '../shell/use-screen-shown.ts';
@@ -27,19 +28,23 @@ export function SettingsScreen(): ReactNode {
         <Columns>
           <Column>
             <AlertStatusCard />
-            <AlertRulesCard />
-            <NotificationsCard />
+            <Deferred>
+              <AlertRulesCard />
+              <NotificationsCard />
+            </Deferred>
           </Column>
           <Column>
-            <UnitsCard />
-            <Card isFullBleed>
-              <ActionRow
-                title={SETTINGS_TEXT.clearCache}
-                detail={SETTINGS_TEXT.clearCacheDetail}
-                onPress={() => void clearCache(app)}
-              />
-            </Card>
-            <About />
+            <Deferred>
+              <UnitsCard />
+              <Card isFullBleed>
+                <ActionRow
+                  title={SETTINGS_TEXT.clearCache}
+                  detail={SETTINGS_TEXT.clearCacheDetail}
+                  onPress={() => void clearCache(app)}
+                />
+              </Card>
+              <About />
+            </Deferred>
           </Column>
         </Columns>
       </ScrollView>

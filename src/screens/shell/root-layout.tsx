@@ -2,11 +2,10 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { hasSelectedCityAtom } from '../../state/atoms/settings.ts';
 import { isLoadedAtom } from '../../state/atoms/stored.ts';
 import { colors } from '../../ui/tokens.ts';
-import { ToastHost } from './toast-host.tsx';
+import { ToastProvider } from './toast-provider';
 
 const THEME = {
   ...DarkTheme,
@@ -19,7 +18,7 @@ export function RootLayout(): ReactNode {
   if (!isLoaded) return null;
 
   return (
-    <GestureHandlerRootView>
+    <ToastProvider>
       <ThemeProvider value={THEME}>
         <StatusBar style="light" />
         <Stack screenOptions={{ headerShown: false }}>
@@ -31,8 +30,7 @@ export function RootLayout(): ReactNode {
             <Stack.Screen name="choose-city" />
           </Stack.Protected>
         </Stack>
-        <ToastHost />
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </ToastProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { useScrollToTop } from 'expo-router';
 import { useAtom, useAtomValue } from 'jotai';
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { startTransition, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { CityForecast } from '../../domain/forecast/city-forecast.ts';
 import { getFocus, type EventKey } from '../../domain/forecast/focus.ts';
@@ -10,6 +10,7 @@ import { DISCLAIMER } from '../../text/shell.ts';
 import { TODAY_TEXT } from '../../text/today.ts';
 import { Button } from '../../ui/controls/button.tsx';
 import { Column, Columns } from '../../ui/layout/columns.tsx';
+import { Deferred } from '../../ui/layout/deferred.tsx';
 import { Screen, useContentStyle } from '../../ui/layout/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePullToRefresh } from '../shell/use-pull-to-refresh.tsx';
@@ -48,7 +49,7 @@ function TodayContent({ forecast }: { forecast: CityForecast }): ReactNode {
   useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [selection, forecast.city.id]);
 
   const { primary, secondary, isSecondaryNext, isSelected } = getFocus(forecast, now, selection);
-  const selectEvent = ({ date, kind }: EventKey): void => setSelection({ date, kind });
+  const selectEvent = ({ date, kind }: EventKey): void => startTransition(() => setSelection({ date, kind }));
 
   return (
     <View style={styles.container}>
@@ -69,7 +70,7 @@ function TodayContent({ forecast }: { forecast: CityForecast }): ReactNode {
                 variant="compact"
                 icon="back"
                 label={TODAY_TEXT.backToNow}
-                onPress={() => setSelection(null)}
+                onPress={() => startTransition(() => setSelection(null))}
               />
             )}
             <FocusCard slot={primary} forecast={forecast} isLoading={isLoading} />
@@ -87,13 +88,15 @@ function TodayContent({ forecast }: { forecast: CityForecast }): ReactNode {
             </Text>
           </Column>
           <Column>
-            {primary.event && <SkyColorCard event={primary.event} forecast={forecast} />}
-            <LightCard date={primary.date} kind={primary.kind} event={primary.event} forecast={forecast} />
-            <WeekCard
-              forecast={forecast}
-              focusEvent={isSelected ? primary.event : null}
-              onSelect={selectEvent}
-            />
+            <Deferred key={forecast.city.id}>
+              {primary.event && <SkyColorCard event={primary.event} forecast={forecast} />}
+              <LightCard date={primary.date} kind={primary.kind} event={primary.event} forecast={forecast} />
+              <WeekCard
+                forecast={forecast}
+                focusEvent={isSelected ? primary.event : null}
+                onSelect={selectEvent}
+              />
+            </Deferred>
           </Column>
         </Columns>
         <WeatherCredit />

@@ -6,6 +6,7 @@ import { BAND_MIN_SCORE, BANDS, getBand } from '../../domain/scores/band.ts';
 import { EVENT_KINDS, type EventKind } from '../../domain/sun/sun-event.ts';
 import { formatShortWeekday } from '../../text/date.ts';
 import { BAND_LABELS } from '../../text/labels.ts';
+import { Deferred } from '../layout/deferred.tsx';
 import { useLayout } from '../layout/use-layout.ts';
 import { Text } from '../text.tsx';
 import { colors, spacing, type ColorName } from '../tokens.ts';
@@ -55,25 +56,29 @@ export function HistoryChart({ rows, description }: HistoryChartProps): ReactNod
           style={styles.plot}
           onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
         >
-          <BarChart
-            data={bars}
-            width={plotWidth}
-            height={height}
-            maxValue={100}
-            barWidth={barWidth}
-            minHeight={STUB_HEIGHT}
-            initialSpacing={dayGap / 2}
-            endSpacing={0}
-            barInnerComponent={() => <View testID="history-bar" />}
-            frontColor="transparent"
-            yAxisLabelWidth={0}
-            yAxisExtraHeight={0}
-            yAxisThickness={0}
-            xAxisThickness={0}
-            hideAxesAndRules
-            disablePress
-            disableScroll
-          />
+          <Deferred>
+            {plotWidth > 0 && (
+              <BarChart
+                data={bars}
+                width={plotWidth}
+                height={height}
+                maxValue={100}
+                barWidth={barWidth}
+                minHeight={STUB_HEIGHT}
+                initialSpacing={dayGap / 2}
+                endSpacing={0}
+                barInnerComponent={() => <View testID="history-bar" />}
+                frontColor="transparent"
+                yAxisLabelWidth={0}
+                yAxisExtraHeight={0}
+                yAxisThickness={0}
+                xAxisThickness={0}
+                hideAxesAndRules
+                disablePress
+                disableScroll
+              />
+            )}
+          </Deferred>
         </View>
       </View>
       <View style={styles.dayLabels}>

@@ -8,7 +8,7 @@ import { BROWSER_TEXT_SCALE } from '../../ui/browser-text-scale';
 import { Icon } from '../../ui/icon.tsx';
 import { colors, FONT_FAMILY, fontWeights, sizes, spacing, typography } from '../../ui/tokens.ts';
 
-export function ToastHost(): ReactNode {
+export function ToastOverlay(): ReactNode {
   const latestToast = useAtomValue(toastAtom);
   const insets = useSafeAreaInsets();
 
