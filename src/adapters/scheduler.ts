@@ -50,6 +50,10 @@ export function createScheduler(): Scheduler {
 
     async scheduleNotification({ id, fireAt, title, body, channel }) {
       await createChannels();
+      // The process can be suspended between planning a notification and this call.
+      const now = Date.now();
+      if (fireAt < now - MIN_TRIGGER_DELAY_MS) throw new RangeError(`fireAt ${fireAt} of "${id}" has passed`);
+
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
@@ -60,7 +64,7 @@ export function createScheduler(): Scheduler {
         },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS),
+          date: Math.max(fireAt, now + MIN_TRIGGER_DELAY_MS),
           channelId: channel,
         },
       });

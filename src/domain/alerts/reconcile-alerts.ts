@@ -1,8 +1,8 @@
 import { DAY_MS, SECOND_MS, type Instant } from '../time/instant.ts';
 import type { ScheduledAlert } from './scheduled-alert.ts';
 
-/** Scheduling a time in the past deletes the pending alert on Android and is rejected on iOS. */
-export const MIN_SCHEDULING_DELAY_MS = 5 * SECOND_MS;
+/** Replacing an alert that is about to fire could deliver both the old and the new one. */
+const IMMINENT_MS = 5 * SECOND_MS;
 const RECORD_RETENTION_MS = DAY_MS;
 
 interface AlertState {
@@ -28,9 +28,8 @@ export interface AlertChanges {
 export function reconcileAlerts({ planned, records, pendingIds, now }: AlertState): AlertChanges {
   const plannedIds = new Set(planned.map((alert) => alert.id));
   const isStillPending = ({ id }: ScheduledAlert): boolean => plannedIds.has(id) && pendingIds.includes(id);
-  // Replacing an alert that is about to fire could deliver both the old and the new one.
   const isDue = (record: ScheduledAlert): boolean =>
-    record.fireAt <= now + (isStillPending(record) ? MIN_SCHEDULING_DELAY_MS : 0);
+    record.fireAt <= now + (isStillPending(record) ? IMMINENT_MS : 0);
 
   const dueIds = new Set(records.filter(isDue).map((record) => record.id));
   const alertsToSchedule = planned.filter((alert) => alert.fireAt > now && !dueIds.has(alert.id));

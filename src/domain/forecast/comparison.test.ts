@@ -35,3 +35,8 @@ test('the only city with a score is not marked best', () => {
   const unscoredForecast = buildCityForecast(OSLO, null, '2026-05-03');
   expect(listBestSunsetFlags([LISBON_FORECAST, unscoredForecast], 'predictionScore')).toEqual([false, false]);
 });
+
+test('no city is marked best when all tie', () => {
+  const forecasts = [LISBON_FORECAST, buildStubForecast(OSLO, '2026-05-03')];
+  expect(listBestSunsetFlags(forecasts, 'predictionScore')).toEqual([false, false]);
+});

@@ -1,6 +1,7 @@
-import type { EventKind } from '../sun/sun-event.ts';
+import { EVENT_KINDS, type EventKind } from '../sun/sun-event.ts';
 import type { Instant } from '../time/instant.ts';
 import { listUpcomingEvents, type CityForecast } from './city-forecast.ts';
+import type { EventForecast } from './event-forecast.ts';
 import { findNextSlot, type EventSlot } from './focus.ts';
 import { findBestEvents, type Metric } from './metric.ts';
 
@@ -21,12 +22,12 @@ export interface Comparison {
 
 /** Compares the next sunrise and the next sunset of each city. */
 export function compareCities(forecasts: readonly CityForecast[], metric: Metric, now: Instant): Comparison {
+  const bestEvents = EVENT_KINDS.flatMap((kind) => {
+    const events = forecasts.flatMap((forecast) => findNextSlot(forecast, kind, now).event ?? []);
+    return findColumnBest(events, metric);
+  });
   const buildCell = (forecast: CityForecast, kind: EventKind): ComparisonCell => {
     const slot = findNextSlot(forecast, kind, now);
-    const scoredEvents = forecasts
-      .flatMap((other) => findNextSlot(other, kind, now).event ?? [])
-      .filter((event) => event.predictionScore !== null);
-    const bestEvents = scoredEvents.length > 1 ? findBestEvents(scoredEvents, metric) : [];
     return { ...slot, isBest: slot.event !== null && bestEvents.includes(slot.event) };
   };
 
@@ -38,4 +39,11 @@ export function compareCities(forecasts: readonly CityForecast[], metric: Metric
       cells: { sunrise: buildCell(forecast, 'sunrise'), sunset: buildCell(forecast, 'sunset') },
     })),
   };
+}
+
+/** An event is best only when it beats another: neither a lone score nor a complete tie has one. */
+function findColumnBest(events: readonly EventForecast[], metric: Metric): EventForecast[] {
+  const scoredEvents = events.filter((event) => event.predictionScore !== null);
+  const bestEvents = findBestEvents(scoredEvents, metric);
+  return bestEvents.length < scoredEvents.length ? bestEvents : [];
 }

@@ -1,10 +1,6 @@
 import { listAlertEvents, updateRecordedEvents } from '../../domain/alerts/alert-events.ts';
 import { isAnyAlertOn, planAlerts } from '../../domain/alerts/plan-alerts.ts';
-import {
-  MIN_SCHEDULING_DELAY_MS,
-  reconcileAlerts,
-  revertFailedRecords,
-} from '../../domain/alerts/reconcile-alerts.ts';
+import { reconcileAlerts, revertFailedRecords } from '../../domain/alerts/reconcile-alerts.ts';
 import type { ScheduledAlert } from '../../domain/alerts/scheduled-alert.ts';
 import { formatNotification } from '../../text/notification.ts';
 import type { App } from '../app.ts';
@@ -50,7 +46,7 @@ async function runRebuild(app: App): Promise<void> {
         .scheduleNotification({
           id: alert.id,
           channel: alert.channel,
-          fireAt: Math.max(alert.fireAt, now + MIN_SCHEDULING_DELAY_MS),
+          fireAt: alert.fireAt,
           ...formatNotification(alert, city.name, settings.clockFormat),
         })
         .catch(() => failedIds.push(alert.id)),

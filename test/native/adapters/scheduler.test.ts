@@ -75,6 +75,12 @@ describe('scheduling', () => {
     expect(trigger.date).toBeGreaterThan(NOW + 1000);
   });
 
+  test('rejects a fire time that passed a minute ago', async () => {
+    await expect(createScheduler().scheduleNotification({ ...ALERT, fireAt: NOW - 60_000 })).rejects.toThrow(
+      'has passed',
+    );
+  });
+
   test('creates the Android channels before scheduling', async () => {
     const channelIds = recordChannelIdsAtCall(notifications.scheduleNotificationAsync);
 
