@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './scripts/chromium.ts';
+import { getChromiumLaunchOptions, PHONE_CONTEXT_OPTIONS } from './scripts/chromium.ts';
 
 /** Differs from the ports of `npm run dev`, so that both can run at once. */
 const PORT = '8788';
@@ -16,9 +16,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   use: {
     baseURL: BASE_URL ?? LOCAL_URL,
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
+    ...PHONE_CONTEXT_OPTIONS,
     launchOptions: getChromiumLaunchOptions(),
     screenshot: 'only-on-failure',
   },
