@@ -1,3 +1,5 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 import { startFakeOpenMeteo } from './fake-open-meteo.ts';
 import { hang } from './provider-faults.ts';
@@ -25,6 +27,19 @@ test('SIGTERM finishes the request in flight, and the process exits with code 0'
 
   expect((await (await response).json()).forecast.forecastday).toHaveLength(2);
   expect(await exitCode).toBe(0);
+});
+
+test('SIGTERM to `npm run server` stops the backend', async () => {
+  const { origin } = await startProvider();
+  const variables = { HOST: '127.0.0.1', PORT: '0', OPEN_METEO_URL: origin, OPEN_METEO_AIR_URL: origin };
+  const npm = spawn('npm', ['run', '--silent', 'server'], { env: { ...process.env, ...variables } });
+  const { pid } = JSON.parse((await once(npm.stdout, 'data'))[0]);
+
+  npm.kill('SIGTERM');
+  await once(npm, 'exit');
+
+  // If the backend is still running, this ends it and fails the test.
+  expect(() => process.kill(pid)).toThrow('ESRCH');
 });
 
 test("logs are JSON lines with neither the client's address nor its query", async () => {
