@@ -38,7 +38,7 @@ export async function startNginx(replicas) {
       get({ ...connection, path: requestPath, localAddress: clientAddress }),
       'response',
     );
-    return { status: response.statusCode, body: await text(response) };
+    return { status: response.statusCode, headers: response.headers, body: await text(response) };
   }
 
   await vi.waitFor(() => request('/health'), { timeout: 20_000 });

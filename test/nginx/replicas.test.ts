@@ -14,7 +14,7 @@ async function startDeployment() {
   onTestFinished(provider.close);
   const startReplica = () => startBackendProcess(provider.origin, { REPLICA_COUNT: '2' });
   const replicas = await Promise.all([startReplica(), startReplica()]);
-  const stopReplicas = () => Promise.all(replicas.map((replica) => replica.stop()));
+  const stopReplicas = () => Promise.all(replicas.map((replica) => replica.stop('SIGKILL')));
   onTestFinished(stopReplicas);
   return { replicas, stopReplicas, nginx: await startNginx(replicas) };
 }
@@ -62,6 +62,22 @@ test('a client over the rate limit gets a JSON 429, and other clients do not', a
   expect(JSON.parse(refusal.body).error.code).toBe('rate_limited');
   expect(otherResponse.status).toBe(200);
 });
+
+test.each([
+  ['down', 'SIGKILL', 502, 'backend_unreachable'],
+  ['hung', 'SIGSTOP', 504, 'backend_timeout'],
+])(
+  'when every replica is %s, the error is JSON that any origin may read',
+  async (_state, signal, status, code) => {
+    const { replicas, nginx } = await startDeployment();
+    for (const replica of replicas) void replica.stop(signal);
+
+    const response = await nginx.request(FORECAST_PATH);
+
+    expect(response).toMatchObject({ status, headers: { 'access-control-allow-origin': '*' } });
+    expect(JSON.parse(response.body).error.code).toBe(code);
+  },
+);
 
 test('no log contains a client address, even when every replica is down', async () => {
   const { replicas, stopReplicas, nginx } = await startDeployment();
