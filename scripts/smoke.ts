@@ -61,7 +61,9 @@ async function reportCheck(name: string, check: Promise<string>): Promise<void> 
   try {
     console.log(`PASS ${name}: ${await check}`);
   } catch (error) {
-    console.log(`FAIL ${name}: ${(error as Error).message}`);
+    // fetch reports only "fetch failed". Its cause has no message when several addresses were tried.
+    const { message, cause } = error as Error & { cause?: NodeJS.ErrnoException };
+    console.log(`FAIL ${name}: ${message}${cause ? ` (${cause.message || cause.code})` : ''}`);
     process.exitCode = 1;
   }
 }
