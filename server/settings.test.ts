@@ -70,3 +70,10 @@ test.each([
   expect(parseVariable).toThrow(`${name} must be`);
   expect(parseVariable).not.toThrow(value);
 });
+
+test('a budget that cannot pay for one forecast on each replica is refused', () => {
+  // Two forecasts cost 2 * 17 / 14 calls.
+  expect(() => parseSettings({ PROVIDER_CALLS_PER_DAY: '2', REPLICA_COUNT: '2' })).toThrow(
+    'PROVIDER_CALLS_PER_DAY must be at least 3',
+  );
+});

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { FREE_TIER_LIMITS, NO_LIMITS, type CallLimits } from './quota/call-budget.ts';
-import type { OpenMeteoSettings } from './sources/open-meteo.ts';
+import { getCallWeight, type OpenMeteoSettings } from './sources/open-meteo.ts';
 
 const FREE_ORIGINS = {
   forecastOrigin: 'https://api.open-meteo.com',
@@ -67,6 +67,12 @@ function resolveLimits(environment: Environment, { forecastOrigin, apiKey }: Ope
   const isFreeTier = !apiKey && forecastOrigin === FREE_ORIGINS.forecastOrigin;
   const { minute, hour, day } = isFreeTier ? FREE_TIER_LIMITS : NO_LIMITS;
   const { PROVIDER_CALLS_PER_DAY: callsPerDay = day, REPLICA_COUNT: replicaCount } = environment;
+  const minCallsPerDay = Math.ceil(replicaCount * getCallWeight('weather'));
+  if (callsPerDay < minCallsPerDay) {
+    throw new Error(
+      `PROVIDER_CALLS_PER_DAY must be at least ${minCallsPerDay}: one forecast for each replica.`,
+    );
+  }
   return { minute: minute / replicaCount, hour: hour / replicaCount, day: callsPerDay / replicaCount };
 }
 
