@@ -5,8 +5,11 @@ import { getPeriodStart, QUARTER_HOUR_MS } from '../period.ts';
 import type { EncodedBody } from './http-response.ts';
 import type { Query } from './query.ts';
 
-const MAX_CITY_COUNT = 2500;
-const MAX_TOTAL_URL_LENGTH = 1_000_000;
+/** Holds the 7-day forecasts of about 3,000 cities. */
+const MAX_TOTAL_BODY_BYTES = 16_000_000;
+/** An estimate of the objects that hold one body. */
+const BODY_OVERHEAD_BYTES = 1000;
+const MAX_TOTAL_URL_LENGTH = 500_000;
 
 export interface ResponseCache {
   /** Calls `parseQuery` only for a new `url`, because matching a city costs more than sending a body. */
@@ -22,7 +25,10 @@ export function createResponseCache(now: () => Instant): ResponseCache {
     maxSize: MAX_TOTAL_URL_LENGTH,
     sizeCalculation: (_query, url) => url.length,
   });
-  const bodiesByCityId = new LRUCache<string, Map<string, EncodedBody>>({ max: MAX_CITY_COUNT });
+  const bodiesByCityId = new LRUCache<string, Map<string, EncodedBody>>({
+    maxSize: MAX_TOTAL_BODY_BYTES,
+    sizeCalculation: countBodyBytes,
+  });
   let cachedPeriodStart = 0;
 
   function clearOnNewPeriod(): void {
@@ -53,4 +59,8 @@ export function createResponseCache(now: () => Instant): ResponseCache {
       bodiesByCityId.delete(city.id);
     },
   };
+}
+
+function countBodyBytes(bodies: Map<string, EncodedBody>): number {
+  return [...bodies.values()].reduce((sum, body) => sum + body.gzipBytes.length + BODY_OVERHEAD_BYTES, 0);
 }
