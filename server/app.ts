@@ -20,7 +20,7 @@ export function createApp(options: BackendOptions): Hono {
   const { source, logger, now } = options;
   const demand = createCityDemand(now);
   const queue = createProviderQueue(options);
-  const seriesCache = createSeriesCache(queue, now);
+  const seriesCache = createSeriesCache(options, queue);
   const responseCache = createResponseCache(now);
   const loadWeather = createWeatherLoader(options, seriesCache, responseCache.deleteBodies);
 

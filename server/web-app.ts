@@ -28,7 +28,7 @@ function setCacheControl(filePath: string, context: Context): void {
   context.header('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
 }
 
-/** Serves the web build in `directory`. Mount it after the API routes. */
+/** Serves the web build in `directory`. */
 export function createWebApp(directory: string): Hono {
   const options = { root: directory, precompressed: true, onFound: setCacheControl };
   return new Hono()

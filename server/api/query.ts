@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MAX_FORECAST_DAYS, type HistoryResponse } from '../../src/domain/api/response-schema.ts';
 import { findNearestCity } from '../../src/domain/cities/city-catalog.ts';
 import { CitySchema, type City } from '../../src/domain/cities/city.ts';
+import { MAX_MATCH_DISTANCE_KM } from '../../src/domain/cities/match-distance.ts';
 import { getCityDate } from '../../src/domain/forecast/city-forecast.ts';
 import type { Instant } from '../../src/domain/time/instant.ts';
 import { listHistoryDates } from '../../src/domain/weather/history-day.ts';
@@ -53,7 +54,10 @@ function matchCity(parameters: QueryParameters): City {
     lat: parseParameter(parameters, 'lat', LatitudeSchema, 'a decimal number from -90 to 90'),
     lon: parseParameter(parameters, 'lon', LongitudeSchema, 'a decimal number from -180 to 180'),
   });
-  if (!city) throw new ApiError(400, 'no_city', 'No supported city is within 50 km of lat and lon.');
+  if (!city) {
+    const message = `No supported city is within ${MAX_MATCH_DISTANCE_KM} km of lat and lon.`;
+    throw new ApiError(400, 'no_city', message);
+  }
   return city;
 }
 

@@ -27,7 +27,7 @@ export function createBackoff(now: () => Instant): Backoff {
       const previousCount = states.get(dataset)?.failureCount ?? 0;
       // 0, 1, 3, 7 s and so on. The first delay is 0, so that the app's one retry reaches the provider.
       const delayMs = Math.min((2 ** previousCount - 1) * SECOND_MS, MAX_DELAY_MS);
-      const retryAt = failure.retryAt ?? now() + delayMs;
+      const retryAt = Math.max(failure.retryAt ?? 0, now() + delayMs);
       states.set(dataset, { failure, failureCount: previousCount + 1, retryAt });
     },
     getActiveFailure: (dataset) => getOwnFailure('weather') ?? getOwnFailure(dataset),

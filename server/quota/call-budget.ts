@@ -13,12 +13,12 @@ export type CallLimits = Record<Period, number>;
 export const FREE_TIER_LIMITS: CallLimits = { minute: 600, hour: 5000, day: 9600 };
 export const NO_LIMITS: CallLimits = { minute: Infinity, hour: Infinity, day: Infinity };
 
-/** The share of each limit that optional calls may reach. The rest is reserved for first forecasts. */
-const OPTIONAL_SHARE: Record<Period, number> = { minute: 0.5, hour: 0.8, day: 0.97 };
+/** The share of each limit that low-priority calls may reach. The rest is reserved for first forecasts. */
+const LOW_PRIORITY_SHARE: Record<Period, number> = { minute: 0.5, hour: 0.8, day: 0.97 };
 
 export interface CallBudget {
   /** Counts `weight` calls and returns null, or counts nothing and returns the refusal. */
-  spendCalls(weight: number, isOptional: boolean): Failure | null;
+  spendCalls(weight: number, isLowPriority: boolean): Failure | null;
   getRemainingCalls(): CallLimits;
 }
 
@@ -39,10 +39,10 @@ export function createCallBudget(limits: CallLimits, now: () => Instant): CallBu
   const countRemaining = (period: Period): number => Math.floor(limits[period] - getUsage(period).callCount);
 
   return {
-    spendCalls(weight, isOptional) {
+    spendCalls(weight, isLowPriority) {
       for (const period of PERIODS_LONGEST_FIRST) {
         const { callCount, periodEnd } = getUsage(period);
-        const limit = limits[period] * (isOptional ? OPTIONAL_SHARE[period] : 1);
+        const limit = limits[period] * (isLowPriority ? LOW_PRIORITY_SHARE[period] : 1);
         if (callCount + weight > limit) return { ok: false, code: 'budget_exhausted', retryAt: periodEnd };
       }
       for (const period of PERIODS_LONGEST_FIRST) getUsage(period).callCount += weight;

@@ -17,8 +17,8 @@ test('cities rank by their number of requests', () => {
   expect(['a', 'b', 'c'].map((cityId) => demand.getRank(cityId).rank)).toEqual([3, 3, 1]);
 });
 
-test('with one request each, the city that is requested sooner in its quarter hour ranks first', () => {
-  const demand = replayRequests({ '2027-09-23T12:09Z': ['a'], '2027-09-23T12:16Z': ['b'] });
+test('with one request each, the city that is requested early in its quarter hour ranks first', () => {
+  const demand = replayRequests({ '2027-09-23T12:09Z': ['a'], '2027-09-23T12:15:10Z': ['b'] });
 
   expect(['a', 'b'].map((cityId) => demand.getRank(cityId).rank)).toEqual([2, 1]);
 });
@@ -27,4 +27,10 @@ test('a city with a single request is no longer active on the next day', () => {
   const demand = replayRequests({ '2027-09-23T12:05Z': ['a', 'b', 'b', 'b'], '2027-09-24T12:05Z': ['c'] });
 
   expect(demand.getRank('c')).toEqual({ rank: 2, activeCityCount: 2 });
+});
+
+test('a city with many requests is no longer active after 24 idle hours', () => {
+  const demand = replayRequests({ '2027-09-23T12:05Z': Array(8).fill('a'), '2027-09-24T12:06Z': ['b'] });
+
+  expect(demand.getRank('b')).toEqual({ rank: 1, activeCityCount: 1 });
 });

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../src/domain/cities/city.ts';
 import type { Instant } from '../../src/domain/time/instant.ts';
 import type { BackendOptions } from '../options.ts';
-import type { Dataset, Failure, Result } from '../sources/source.ts';
+import type { Dataset, Result } from '../sources/source.ts';
 import { hasValuesFrom, type HourlySeries } from '../weather/hourly-series.ts';
 import { createBackoff } from './backoff.ts';
 import { createCallBudget, type CallLimits } from './call-budget.ts';
@@ -13,8 +13,6 @@ export type JobKind = (typeof JOB_KINDS)[number];
 export const MAX_WAITING_JOBS_PER_KIND = 200;
 /** A batch takes no further job once it has this many points. */
 const BATCH_POINT_COUNT = 50;
-
-const NO_VALUES: Failure = { ok: false, code: 'provider_invalid_response', detail: 'No forecast values' };
 
 interface Job {
   points: readonly Coordinates[];
@@ -46,18 +44,12 @@ export function createProviderQueue({
   const budget = createCallBudget(limits, now);
   const backoff = createBackoff(now);
   const waitingJobs: Record<JobKind, Job[]> = { firstForecast: [], refresh: [], lightPath: [], aerosol: [] };
-  let activeRequest: { dataset: Dataset; controller: AbortController } | null = null;
+  let isRequestInFlight = false;
   let lastSuccessAt: Instant | null = null;
-
-  const hasForecast = (series: HourlySeries): boolean => hasValuesFrom(series, now());
 
   async function enqueueJob(kind: JobKind, points: readonly Coordinates[]): Promise<Result<HourlySeries[]>> {
     if (waitingJobs[kind].length >= MAX_WAITING_JOBS_PER_KIND) return { ok: false, code: 'queue_full' };
 
-    // A slow light path or aerosol request must not hold up another city's weather.
-    if (getDataset(kind) === 'weather' && activeRequest && activeRequest.dataset !== 'weather') {
-      scheduleAbort(activeRequest.controller, timeouts.optionalMs);
-    }
     return new Promise((resolve) => {
       waitingJobs[kind].push({ points, resolve });
       void drainQueue();
@@ -65,7 +57,7 @@ export function createProviderQueue({
   }
 
   async function drainQueue(): Promise<void> {
-    while (!activeRequest) {
+    while (!isRequestInFlight) {
       const kind = JOB_KINDS.find((candidate) => waitingJobs[candidate].length > 0);
       if (!kind) return;
       const batch = takeBatch(kind);
@@ -91,32 +83,29 @@ export function createProviderQueue({
 
   async function sendRequest(dataset: Dataset, points: Coordinates[]): Promise<Result<HourlySeries[]>> {
     const controller = new AbortController();
-    const timer = scheduleAbort(controller, timeouts.requiredMs);
-    activeRequest = { dataset, controller };
-    const response = await source.fetchSeries(dataset, points, controller.signal);
-    activeRequest = null;
+    const timer = setTimeout(() => controller.abort(), timeouts.providerRequestMs);
+    isRequestInFlight = true;
+    const result = await source.fetchSeries(dataset, points, controller.signal);
+    isRequestInFlight = false;
     clearTimeout(timer);
 
-    const result = response.ok && !response.value.some(hasForecast) ? NO_VALUES : response;
     const logFields = { dataset, pointCount: points.length };
-    if (result.ok) {
-      lastSuccessAt = now();
-      backoff.recordSuccess(dataset);
-      logger.info(logFields, 'Provider request succeeded');
-    } else {
+    if (!result.ok) {
       backoff.recordFailure(dataset, result);
       logger.warn({ ...logFields, code: result.code, detail: result.detail }, 'Provider request failed');
+      return backoff.getActiveFailure(dataset) ?? result;
     }
+    // Nulls can be specific to a point, so they do not raise the backoff that all points share.
+    backoff.recordSuccess(dataset);
+    if (result.value.some((series) => hasValuesFrom(series, now()))) lastSuccessAt = now();
+    logger.info(logFields, 'Provider request succeeded');
     return result;
   }
 
   function resolveBatch(batch: readonly Job[], result: Result<HourlySeries[]>): void {
     if (!result.ok) return batch.forEach((job) => job.resolve(result));
     const remainingSeries = [...result.value];
-    for (const job of batch) {
-      const series = remainingSeries.splice(0, job.points.length);
-      job.resolve(series.every(hasForecast) ? { ok: true, value: series } : NO_VALUES);
-    }
+    for (const job of batch) job.resolve({ ok: true, value: remainingSeries.splice(0, job.points.length) });
   }
 
   return { enqueueJob, getStatus: () => ({ remainingCalls: budget.getRemainingCalls(), lastSuccessAt }) };
@@ -124,8 +113,4 @@ export function createProviderQueue({
 
 function listPoints(batch: readonly Job[]): Coordinates[] {
   return batch.flatMap((job) => job.points);
-}
-
-function scheduleAbort(controller: AbortController, delayMs: number): ReturnType<typeof setTimeout> {
-  return setTimeout(() => controller.abort(), delayMs);
 }

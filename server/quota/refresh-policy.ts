@@ -6,34 +6,38 @@ import type { CityRank } from './city-demand.ts';
 export interface RefreshPolicy {
   weatherMaxAgeMs: number;
   /** Applies to the light path and the aerosol. Null means that they are not fetched. */
-  extrasMaxAgeMs: number | null;
+  skyColorMaxAgeMs: number | null;
 }
 
-const MINIMAL: RefreshPolicy = { weatherMaxAgeMs: DAY_MS, extrasMaxAgeMs: null };
-const QUIET: RefreshPolicy = { weatherMaxAgeMs: 12 * HOUR_MS, extrasMaxAgeMs: null };
-const BUSY: RefreshPolicy = { weatherMaxAgeMs: HOUR_MS, extrasMaxAgeMs: 6 * HOUR_MS };
+const MINIMAL: RefreshPolicy = { weatherMaxAgeMs: DAY_MS, skyColorMaxAgeMs: null };
+const QUIET: RefreshPolicy = { weatherMaxAgeMs: 12 * HOUR_MS, skyColorMaxAgeMs: null };
+const BUSY: RefreshPolicy = { weatherMaxAgeMs: HOUR_MS, skyColorMaxAgeMs: 6 * HOUR_MS };
 
 /** Two paths of four points, and the cells that the sun's azimuth drifts into over 14 days. */
 const TYPICAL_LIGHT_PATH_POINT_COUNT = 12;
 /** The rest pays for new cities and for changes of rank. */
 const PLANNED_BUDGET_SHARE = 0.9;
 
-/** In order of rank, the budget first raises every city from MINIMAL to QUIET, then from QUIET to BUSY. */
+/**
+ * Every city gets MINIMAL first. The spare calls then raise cities in order of rank: to BUSY with half of
+ * them, or with all that QUIET does not need if that is more, and to QUIET with the rest.
+ */
 export function selectRefreshPolicy(
   { rank, activeCityCount }: CityRank,
   callsPerDay: number,
   getCallWeight: WeatherSource['getCallWeight'],
 ): RefreshPolicy {
-  const extrasWeight = TYPICAL_LIGHT_PATH_POINT_COUNT * getCallWeight('lightPath') + getCallWeight('aerosol');
-  const getDailyCost = ({ weatherMaxAgeMs, extrasMaxAgeMs }: RefreshPolicy): number =>
+  const skyColorWeight =
+    TYPICAL_LIGHT_PATH_POINT_COUNT * getCallWeight('lightPath') + getCallWeight('aerosol');
+  const getDailyCost = ({ weatherMaxAgeMs, skyColorMaxAgeMs }: RefreshPolicy): number =>
     (DAY_MS / weatherMaxAgeMs) * getCallWeight('weather') +
-    (extrasMaxAgeMs === null ? 0 : (DAY_MS / extrasMaxAgeMs) * extrasWeight);
+    (skyColorMaxAgeMs === null ? 0 : (DAY_MS / skyColorMaxAgeMs) * skyColorWeight);
 
-  /** Whether the budget pays for `upper` down to this rank and for `lower` below it. */
-  const isAffordable = (upper: RefreshPolicy, lower: RefreshPolicy): boolean =>
-    rank * getDailyCost(upper) + (activeCityCount - rank) * getDailyCost(lower) <=
-    callsPerDay * PLANNED_BUDGET_SHARE;
+  const spareCalls = callsPerDay * PLANNED_BUDGET_SHARE - activeCityCount * getDailyCost(MINIMAL);
+  const quietUpgradeCost = getDailyCost(QUIET) - getDailyCost(MINIMAL);
+  const busyUpgradeCost = getDailyCost(BUSY) - getDailyCost(QUIET);
+  const quietBudget = Math.min(activeCityCount * quietUpgradeCost, spareCalls / 2);
 
-  if (isAffordable(BUSY, QUIET)) return BUSY;
-  return isAffordable(QUIET, MINIMAL) ? QUIET : MINIMAL;
+  if (rank * busyUpgradeCost <= spareCalls - quietBudget) return BUSY;
+  return rank * quietUpgradeCost <= quietBudget ? QUIET : MINIMAL;
 }

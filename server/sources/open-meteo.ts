@@ -31,7 +31,8 @@ const RATE_LIMIT_PERIODS = [
   { prefix: 'Hourly', periodMs: HOUR_MS },
   { prefix: 'Daily', periodMs: DAY_MS },
 ];
-const CONCURRENCY_BACKOFF_MS = 2 * SECOND_MS;
+/** For any other 429, such as "Too many concurrent requests". */
+const MIN_RATE_LIMIT_DELAY_MS = 2 * SECOND_MS;
 
 const ErrorBodySchema = v.fallback(v.object({ reason: v.string() }), { reason: 'no reason given' });
 
@@ -40,11 +41,11 @@ export function createOpenMeteoSource(settings: OpenMeteoSettings, now: () => In
   // A header keeps the key out of URLs, which proxies log.
   const headers = apiKey ? { 'X-Api-Key': apiKey } : undefined;
 
-  function parseFailure(status: number, body: unknown): Failure {
+  function parseFailure(status: number, body: unknown, sentAt: Instant): Failure {
     const { reason } = v.parse(ErrorBodySchema, body);
     const detail = `HTTP ${status}: ${apiKey ? reason.replaceAll(apiKey, '[redacted]') : reason}`;
     return status === 429
-      ? { ok: false, code: 'provider_rate_limited', detail, retryAt: getRateLimitEnd(reason, now()) }
+      ? { ok: false, code: 'provider_rate_limited', detail, retryAt: getRateLimitEnd(reason, sentAt) }
       : { ok: false, code: 'provider_error', detail };
   }
 
@@ -52,13 +53,17 @@ export function createOpenMeteoSource(settings: OpenMeteoSettings, now: () => In
     credit: CREDIT,
     getCallWeight,
     async fetchSeries(dataset, points, signal) {
+      const sentAt = now();
       try {
         const response = await fetch(buildUrl(settings, dataset, points), { headers, signal });
         const body = await readJsonBody(response);
-        if (!response.ok) return parseFailure(response.status, body);
+        if (!response.ok) return parseFailure(response.status, body.ok ? body.value : null, sentAt);
+        if (!body.ok) return body;
 
-        const series = parseOpenMeteoResponse(body, DATASET_VARIABLES[dataset]);
-        if (series?.length !== points.length) return { ok: false, code: 'provider_invalid_response' };
+        const series = parseOpenMeteoResponse(body.value, DATASET_VARIABLES[dataset]);
+        if (series?.length !== points.length) {
+          return { ok: false, code: 'provider_invalid_response', detail: 'Body does not match the schema' };
+        }
         return { ok: true, value: series };
       } catch (error) {
         if (signal.aborted) return { ok: false, code: 'provider_timeout' };
@@ -97,8 +102,9 @@ function buildUrl(settings: OpenMeteoSettings, dataset: Dataset, points: readonl
     : `${settings.forecastOrigin}/v1/forecast?${query}`;
 }
 
-function getRateLimitEnd(reason: string, now: Instant): Instant {
+function getRateLimitEnd(reason: string, sentAt: Instant): Instant {
   const limit = RATE_LIMIT_PERIODS.find(({ prefix }) => reason.startsWith(prefix));
-  // Open-Meteo clears its counters at some time during the first minute of a period.
-  return limit ? getPeriodEnd(now, limit.periodMs) + MINUTE_MS : now + CONCURRENCY_BACKOFF_MS;
+  if (!limit) return sentAt + MIN_RATE_LIMIT_DELAY_MS;
+  // Open-Meteo clears its counters during a period's first minute, so a 429 then is the previous period's.
+  return getPeriodEnd(sentAt - MINUTE_MS, limit.periodMs) + MINUTE_MS;
 }

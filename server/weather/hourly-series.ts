@@ -1,17 +1,21 @@
 import { HOUR_MS, type Instant } from '../../src/domain/time/instant.ts';
 
-export type Variable =
-  | 'tempC'
-  | 'humidityPct'
-  | 'cloudPct'
-  | 'lowCloudPct'
-  | 'midCloudPct'
-  | 'highCloudPct'
-  | 'visibilityM'
-  | 'rainChancePct'
-  | 'precipMm'
-  | 'windKph'
-  | 'aod';
+/** The typed array that stores each variable. Percentages are integers that fit in one byte. */
+const ARRAY_TYPES = {
+  tempC: Float32Array,
+  humidityPct: Int8Array,
+  cloudPct: Int8Array,
+  lowCloudPct: Int8Array,
+  midCloudPct: Int8Array,
+  highCloudPct: Int8Array,
+  visibilityM: Float32Array,
+  rainChancePct: Int8Array,
+  precipMm: Float32Array,
+  windKph: Float32Array,
+  aod: Float32Array,
+};
+
+export type Variable = keyof typeof ARRAY_TYPES;
 
 /** One row of `variables` for each hour. Typed arrays, because cached series dominate the memory. */
 interface Table {
@@ -28,19 +32,16 @@ export interface HourlySeries {
 /** Encodes null in a typed array. It is below the range of every variable. */
 const MISSING = -128;
 
-/** Percentages are stored as integers of one byte. */
 export function createHourlySeries(
   start: Instant,
   hourCount: number,
   allVariables: readonly Variable[],
   readValue: (variable: Variable, hourIndex: number) => number | null,
 ): HourlySeries {
-  const percentVariables = allVariables.filter((variable) => variable.endsWith('Pct'));
-  const otherVariables = allVariables.filter((variable) => !variable.endsWith('Pct'));
-  const tables = [
-    { variables: percentVariables, values: new Int8Array(hourCount * percentVariables.length) },
-    { variables: otherVariables, values: new Float32Array(hourCount * otherVariables.length) },
-  ].filter((table) => table.variables.length > 0);
+  const tables = [Int8Array, Float32Array].flatMap((ArrayType): Table[] => {
+    const variables = allVariables.filter((variable) => ARRAY_TYPES[variable] === ArrayType);
+    return variables.length > 0 ? [{ variables, values: new ArrayType(hourCount * variables.length) }] : [];
+  });
 
   for (const { variables, values } of tables) {
     variables.forEach((variable, columnIndex) => {

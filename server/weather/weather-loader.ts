@@ -1,21 +1,24 @@
 import { MAX_FORECAST_DAYS } from '../../src/domain/api/response-schema.ts';
 import type { City, Coordinates } from '../../src/domain/cities/city.ts';
+import { getCityDate } from '../../src/domain/forecast/city-forecast.ts';
 import { computeSunTimes } from '../../src/domain/sun/sun-times.ts';
 import type { Instant } from '../../src/domain/time/instant.ts';
 import { listDates } from '../../src/domain/time/local-date.ts';
-import { toLocalDate } from '../../src/domain/time/utc-offsets.ts';
 import { getZoneOffsets } from '../../src/domain/time/zone-table.ts';
 import { listHistoryDates } from '../../src/domain/weather/history-day.ts';
 import type { BackendOptions } from '../options.ts';
 import type { CityRank } from '../quota/city-demand.ts';
-import { getDataset, type JobKind } from '../quota/provider-queue.ts';
+import type { JobKind } from '../quota/provider-queue.ts';
 import { selectRefreshPolicy } from '../quota/refresh-policy.ts';
 import type { Failure, Result } from '../sources/source.ts';
 import type { CityWeather } from './city-weather.ts';
+import { hasValuesFrom } from './hourly-series.ts';
 import { listLightPathPoints } from './light-path-points.ts';
 import type { SeriesCache } from './series-cache.ts';
+import { isUsable } from './series-quality.ts';
 
 const TIMEOUT: Failure = { ok: false, code: 'provider_timeout' };
+const UNUSABLE_WEATHER: Failure = { ok: false, code: 'provider_invalid_response' };
 
 export type WeatherLoader = (city: City, cityRank: CityRank) => Promise<Result<CityWeather>>;
 
@@ -25,43 +28,47 @@ export function createWeatherLoader(
   cache: SeriesCache,
   onUpdate: (city: City) => void,
 ): WeatherLoader {
-  async function fetchExpired(
+  async function fetchDuePoints(
     city: City,
     kind: JobKind,
     points: readonly Coordinates[],
     maxAgeMs?: number,
   ): Promise<Failure | null> {
-    const expiredPoints = points.filter((point) => cache.isExpired(getDataset(kind), point, maxAgeMs));
-    if (expiredPoints.length === 0) return null;
-    const failure = await cache.updateSeries(kind, expiredPoints);
+    const duePoints = points.filter((point) => cache.isFetchDue(kind, point, maxAgeMs));
+    if (duePoints.length === 0) return null;
+    const failure = await cache.updateSeries(kind, duePoints);
     if (!failure) onUpdate(city);
     return failure;
   }
 
   async function applyRefreshPolicy(city: City, cityRank: CityRank): Promise<Failure | null> {
-    const { weatherMaxAgeMs, extrasMaxAgeMs } = selectRefreshPolicy(
+    const { weatherMaxAgeMs, skyColorMaxAgeMs } = selectRefreshPolicy(
       cityRank,
       limits.day,
       source.getCallWeight,
     );
-    const fetches = [fetchExpired(city, 'refresh', [city], weatherMaxAgeMs)];
-    if (extrasMaxAgeMs !== null) {
+    const fetches = [fetchDuePoints(city, 'refresh', [city], weatherMaxAgeMs)];
+    if (skyColorMaxAgeMs !== null) {
       fetches.push(
-        fetchExpired(city, 'lightPath', listAllLightPathPoints(city, now()), extrasMaxAgeMs),
-        fetchExpired(city, 'aerosol', [city], extrasMaxAgeMs),
+        fetchDuePoints(city, 'lightPath', listAllLightPathPoints(city, now()), skyColorMaxAgeMs),
+        fetchDuePoints(city, 'aerosol', [city], skyColorMaxAgeMs),
       );
     }
     return (await Promise.all(fetches)).find(Boolean) ?? null;
   }
 
-  return async (city, cityRank) => {
-    const failure = await applyTimeout(fetchExpired(city, 'firstForecast', [city]), timeouts.requiredMs);
+  async function updateCity(city: City, cityRank: CityRank): Promise<Failure | null> {
+    const failure = await fetchDuePoints(city, 'firstForecast', [city]);
     if (failure) return failure;
-    const optionalFailure = await applyTimeout(applyRefreshPolicy(city, cityRank), timeouts.optionalMs);
-
     const series = cache.getSeries('weather', city);
-    // The series can reach its maximum age while its refresh is failing.
-    if (!series) return optionalFailure ?? TIMEOUT;
+    if (series && !isUsable('weather', series, now())) return UNUSABLE_WEATHER;
+    return applyTimeout(applyRefreshPolicy(city, cityRank), timeouts.refreshWaitMs);
+  }
+
+  return async (city, cityRank) => {
+    const failure = await applyTimeout(updateCity(city, cityRank), timeouts.totalWaitMs);
+    const series = cache.getSeries('weather', city);
+    if (!series || !hasValuesFrom(series, now())) return failure ?? UNUSABLE_WEATHER;
 
     const getLightPath: CityWeather['getLightPath'] = (time) =>
       listLightPathPoints(city, time).map((point) => ({
@@ -69,14 +76,14 @@ export function createWeatherLoader(
         series: cache.getSeries('lightPath', point),
       }));
     const aerosol = cache.getSeries('aerosol', city);
-    return { ok: true, value: { series, aerosol, getLightPath, isComplete: !optionalFailure } };
+    return { ok: true, value: { series, aerosol, getLightPath, isComplete: !failure } };
   };
 }
 
 /** Covers the events of every date that can be requested, so that one fetch serves all responses. */
 function listAllLightPathPoints(city: City, now: Instant): Coordinates[] {
   const offsets = getZoneOffsets(city.timeZone);
-  const today = toLocalDate(now, offsets);
+  const today = getCityDate(city, null, now);
   return [...listHistoryDates(today), ...listDates(today, MAX_FORECAST_DAYS)]
     .map((date) => computeSunTimes(city, date, offsets))
     .flatMap(({ sunrise, sunset }) => [sunrise, sunset])

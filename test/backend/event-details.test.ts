@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { describe, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/instant.ts';
-import { overrideValues } from './fake-values.ts';
+import { getConstantValue, overrideValues } from './fake-values.ts';
 import { createErrorFault, hang, sendHtml502 } from './provider-faults.ts';
 import { findCity, startTestBackend } from './test-backend.ts';
 
@@ -137,7 +138,7 @@ test("the air quality API's daily limit does not suspend weather requests", asyn
 });
 
 test('a late light path replaces the cached response that was sent without it', async () => {
-  const backend = await startTestBackend({ timeouts: { optionalMs: 1 } });
+  const backend = await startTestBackend({ timeouts: { refreshWaitMs: 1 } });
   backend.provider.faults.lightPath = hang;
   const lightPathRequest = backend.provider.waitForRequest('lightPath');
   expect((await getDetails(backend)).sunset).not.toHaveProperty('light_path');
@@ -149,10 +150,52 @@ test('a late light path replaces the cached response that was sent without it', 
   expect((await getDetails(backend)).sunset.light_path).toEqual(EXPECTED_DETAILS.light_path);
 });
 
-test("a hanging light path request does not hold up another city's forecast", async () => {
-  const backend = await startTestBackend({ timeouts: { optionalMs: 1 } });
+test("a hanging light path request does not fail another city's forecast", async () => {
+  const backend = await startTestBackend({ timeouts: { providerRequestMs: 2000, refreshWaitMs: 1 } });
   backend.provider.faults.lightPath = hang;
   await backend.getForecast(LISBON);
 
   expect((await backend.requestForecast(PORTO)).status).toBe(200);
+});
+
+test('a slow light path is cached although another city waits behind it', async () => {
+  const backend = await startTestBackend({ timeouts: { refreshWaitMs: 1 } });
+  backend.provider.faults.lightPath = (_response, request) => sleep(200).then(request.sendValues);
+  await backend.getForecast(LISBON);
+
+  await backend.getForecast(PORTO);
+
+  expect((await getDetails(backend)).sunset.light_path).toEqual(EXPECTED_DETAILS.light_path);
+});
+
+describe('when every point west of the city is all null', () => {
+  const getValue = (name, _time, point) => (point.lon < LISBON.lon ? null : getConstantValue(name));
+
+  test('the sunrise keeps its light path', async () => {
+    const backend = await startTestBackend({ getValue });
+
+    const { sunrise, sunset } = await getDetails(backend);
+
+    expect([sunrise.light_path, sunset.light_path]).toEqual([EXPECTED_DETAILS.light_path, undefined]);
+  });
+
+  test('the light path is not refetched within 6 hours', async () => {
+    const backend = await startTestBackend({ getValue });
+    await backend.getForecast(LISBON);
+
+    backend.advanceTime(5 * HOUR_MS);
+    await backend.getForecast(LISBON);
+
+    expect(backend.listProviderRequests('lightPath')).toHaveLength(1);
+  });
+});
+
+test('all-null aerosol is not refetched within 6 hours', async () => {
+  const backend = await startTestBackend({ getValue: overrideValues({ aerosol_optical_depth: () => null }) });
+  await backend.getForecast(LISBON);
+
+  backend.advanceTime(5 * HOUR_MS);
+  await backend.getForecast(LISBON);
+
+  expect(backend.listProviderRequests('aerosol')).toHaveLength(1);
 });

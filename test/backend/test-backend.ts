@@ -10,7 +10,7 @@ import { getForecastPath, getHistoryPath } from './api-paths.ts';
 import { startFakeOpenMeteo } from './fake-open-meteo.ts';
 
 /** Longer than a test may run, so that only a timeout that the test shortens can end a wait. */
-const LONG_TIMEOUTS = { requiredMs: 120_000, optionalMs: 120_000 };
+const LONG_TIMEOUTS = { providerRequestMs: 120_000, refreshWaitMs: 120_000, totalWaitMs: 120_000 };
 
 export function findCity(name) {
   return searchCities(name, 1)[0].city;
