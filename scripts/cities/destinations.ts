@@ -5,7 +5,7 @@ import type { PlaceReference } from './place-finder.ts';
  * nearest or gateway settlement. The names and the pairings are model-supplied. Coordinates and time
  * zones come only from the referenced rows.
  */
-export const DESTINATIONS_BY_CONTINENT: Record<string, Record<string, PlaceReference>> = {
+const DESTINATIONS_BY_CONTINENT: Record<string, Record<string, PlaceReference>> = {
   Africa: {
     'Avenue of the Baobabs': ['Morondava', 'MG'],
     'Blyde River Canyon': ['Hoedspruit', 'ZA'],
@@ -274,6 +274,7 @@ export const DESTINATIONS_BY_CONTINENT: Record<string, Record<string, PlaceRefer
     'Atacama Desert': ['San Pedro de Atacama', 'CL'],
     'Torres del Paine National Park': ['Puerto Natales', 'CL'],
     'El Chaltén': ['El Chaltén', 'AR'],
+    Patagonia: ['El Calafate', 'AR'],
     'Mount Fitz Roy': ['El Chaltén', 'AR'],
     'Perito Moreno Glacier': ['El Calafate', 'AR'],
     'Tierra del Fuego': ['Ushuaia', 'AR'],

@@ -1,7 +1,8 @@
 import type { CityData } from '../../src/domain/cities/city-data.ts';
 import { getCellId } from '../../src/domain/cities/grid.ts';
 import { encodeOffset, FIELD_DELIMITER } from '../../src/domain/cities/string-table.ts';
-import { listNameEntries } from './name-entries.ts';
+import { buildAreaEntries } from './area-entries.ts';
+import { listNameEntries, type NameEntry } from './name-entries.ts';
 import { compareByPopulation, type ListedPlace, type Place } from './place.ts';
 import { listAreaKeys } from './search-keys.ts';
 import { StringTableBuilder } from './string-table-builder.ts';
@@ -46,8 +47,13 @@ function buildGridIndex(placesInCellOrder: readonly StoredPlace[]): CityData['gr
 }
 
 function buildNameIndex(tables: Tables, places: readonly StoredPlace[]): CityData['nameIndex'] {
+  const areaEntries = buildAreaEntries(places);
+  const listEntries = (place: StoredPlace): NameEntry[] => [
+    ...listNameEntries(place),
+    ...(areaEntries.get(place.id) ?? []),
+  ];
   const entries = places
-    .flatMap((place) => listNameEntries(place).map((entry) => ({ ...entry, cityOffset: place.startOffset })))
+    .flatMap((place) => listEntries(place).map((entry) => ({ ...entry, cityOffset: place.startOffset })))
     .sort((first, second) => second.weight - first.weight);
 
   const tablesByInitial: Record<string, StringTableBuilder> = {};

@@ -28,13 +28,25 @@ const ENGLISH_NAMES: Record<string, PlaceReference> = {
   Zurich: ['Zürich', 'CH'],
 };
 
+/** Model-supplied. */
+const ABBREVIATIONS: Record<string, PlaceReference> = {
+  DC: ['Washington', 'US', 'District of Columbia'],
+  LA: ['Los Angeles', 'US'],
+  NYC: ['New York City', 'US'],
+  SF: ['San Francisco', 'US'],
+};
+
 export function applyEnglishNames(places: readonly Place[]): Place[] {
   const findPlace = createPlaceFinder(places);
-  const namesByPlace = new Map(
-    Object.entries(ENGLISH_NAMES).map(([name, reference]) => [findPlace(reference), name]),
-  );
+  const indexByPlace = (references: Record<string, PlaceReference>): Map<Place, string> =>
+    new Map(Object.entries(references).map(([name, reference]) => [findPlace(reference), name]));
+  const englishNames = indexByPlace(ENGLISH_NAMES);
+  const abbreviations = indexByPlace(ABBREVIATIONS);
+
   return places.map((place) => {
-    const englishName = namesByPlace.get(place);
+    const abbreviation = abbreviations.get(place);
+    if (abbreviation) return { ...place, primaryNames: [...place.primaryNames, abbreviation] };
+    const englishName = englishNames.get(place);
     return englishName ? renamePlace(place, englishName) : place;
   });
 }

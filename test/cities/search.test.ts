@@ -168,3 +168,19 @@ describe('arbitrary input', () => {
     );
   });
 });
+
+test.each([
+  ['iceland', 'Reykjavík'],
+  ['japan', 'Tokyo'],
+  ['portugal', 'Lisbon'],
+  ['tuscany', 'Florence'],
+])('the area name %j lists %s first', (query, expectedName) => {
+  expect(findNames(query)[0]).toBe(expectedName);
+});
+
+test.each([
+  ['nyc', 'New York City'],
+  ['LA', 'Los Angeles'],
+])('the abbreviation %j finds %s', (query, expectedName) => {
+  expect(findNames(query)[0]).toBe(expectedName);
+});

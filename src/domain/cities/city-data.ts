@@ -25,4 +25,6 @@ export const NAME_KIND = {
   suffix: 's',
   /** A local, foreign or former name. */
   alternate: 'a',
+  /** The country or region, for its largest places only. */
+  area: 'r',
 } as const;

@@ -33,10 +33,10 @@ function findRowsByName(data: CityData, key: string, limit: number): NameRow[] {
   }
 
   const exactKey = key + FIELD_DELIMITER;
-  collectRows(exactKey, [NAME_KIND.primary, NAME_KIND.alternate]);
+  collectRows(exactKey, [NAME_KIND.primary, NAME_KIND.alternate, NAME_KIND.area]);
   collectRows(key, [NAME_KIND.primary, NAME_KIND.suffix]);
   // Partial alternate names are a fallback, as they look unrelated: "petra" would list Saint Petersburg.
-  if (rowsByCityOffset.size === 0) collectRows(key, [NAME_KIND.alternate]);
+  if (rowsByCityOffset.size === 0) collectRows(key, [NAME_KIND.alternate, NAME_KIND.area]);
   return [...rowsByCityOffset.values()];
 }
 
