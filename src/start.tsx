@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, SplashScreen } from 'expo-router';
 import { enableScreens } from 'react-native-screens';
 import type { Ports } from './domain/ports.ts';
 import { AppProvider } from './screens/shell/app-provider.tsx';
@@ -11,6 +11,8 @@ export function start(ports: Ports): void {
   const app = createApp(ports);
   ports.backgroundTask.defineHandler(() => runBackgroundRefresh(app));
 
+  // RootLayout hides it once the stored state is loaded.
+  void SplashScreen.preventAutoHideAsync();
   // On the web, inactive tabs stay visible to the keyboard and to screen readers without this.
   enableScreens();
   // The routes are passed explicitly, because the dev entry has a different project root.

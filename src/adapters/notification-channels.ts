@@ -32,8 +32,8 @@ export async function createChannels(): Promise<void> {
 }
 
 /** An Android user can turn off one channel while the app's permission stays granted. */
-export async function isEventChannelBlocked(): Promise<boolean> {
+export async function isChannelBlocked(channelId: NotificationRequest['channel']): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
-  const channel = await getNotificationChannelAsync('event');
+  const channel = await getNotificationChannelAsync(channelId);
   return channel?.importance === AndroidImportance.NONE;
 }

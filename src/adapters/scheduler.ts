@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { Permission, Scheduler } from '../domain/ports.ts';
 import { SECOND_MS } from '../domain/time/instant.ts';
-import { createChannels, isEventChannelBlocked } from './notification-channels.ts';
+import { createChannels, isChannelBlocked } from './notification-channels.ts';
 
 /** For a date that is not in the future, Android deletes the pending notification and iOS rejects. */
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
@@ -12,7 +12,7 @@ export function createScheduler(): Scheduler {
 
   async function getPermission(): Promise<Permission> {
     const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (status === 'granted') return (await isEventChannelBlocked()) ? 'denied' : 'granted';
+    if (status === 'granted') return (await isChannelBlocked('event')) ? 'denied' : 'granted';
     // Android 13+ reports 'denied' with canAskAgain both on a fresh install and after one refusal.
     return canAskAgain && !hasPrompted ? 'unknown' : 'denied';
   }
@@ -21,11 +21,12 @@ export function createScheduler(): Scheduler {
     isSupported: true,
 
     async getAccess() {
-      const [permission, exactAlarms] = await Promise.all([
+      const [permission, exactAlarms, isNightBeforeBlocked] = await Promise.all([
         getPermission(),
         Notifications.getExactAlarmPermissionsAsync(),
+        isChannelBlocked('nightBefore'),
       ]);
-      return { permission, hasExactAlarms: exactAlarms.granted };
+      return { permission, hasExactAlarms: exactAlarms.granted, isNightBeforeBlocked };
     },
 
     async requestPermission() {

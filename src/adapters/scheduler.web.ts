@@ -4,7 +4,7 @@ import type { Scheduler } from '../domain/ports.ts';
 export function createScheduler(): Scheduler {
   return {
     isSupported: false,
-    getAccess: async () => ({ permission: 'unknown', hasExactAlarms: true }),
+    getAccess: async () => ({ permission: 'unknown', hasExactAlarms: true, isNightBeforeBlocked: false }),
     requestPermission: async () => {},
     requestExactAlarms: async () => {},
     openSystemSettings: async () => {},

@@ -35,6 +35,8 @@ export interface NotificationAccess {
   permission: Permission;
   /** False when Android may delay notifications because exact alarms are not allowed. */
   hasExactAlarms: boolean;
+  /** True when an Android user has turned off the night-before channel alone. */
+  isNightBeforeBlocked: boolean;
 }
 
 export interface NotificationRequest {

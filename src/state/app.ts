@@ -14,6 +14,8 @@ export interface App {
   readonly storageQueue: LimitFunction;
   /** The value that storage holds under each key, compared by reference to find unsaved changes. */
   readonly savedRecords: Map<string, unknown>;
+  /** The keys whose last read was rejected. Storage may still hold valid data under them. */
+  readonly unreadableKeys: Set<string>;
   /** In-flight forecast refreshes by city id. Concurrent callers share one. */
   readonly forecastRequests: Map<string, ForecastRequest>;
   /** Incremented when the cache is cleared, which invalidates every in-flight request. */
@@ -39,6 +41,7 @@ export function createApp(ports: Ports): App {
     alertQueue: pLimit(1),
     storageQueue: pLimit(1),
     savedRecords: new Map(),
+    unreadableKeys: new Set(),
     forecastRequests: new Map(),
     cacheVersion: 0,
     isAutoRefreshPaused: false,

@@ -7,7 +7,7 @@ import { formatTime, type TimeFormat } from './time.ts';
 export const UPDATING = 'Updating…';
 
 /** "14:05", or "22 Sep, 14:05" when that is not today. */
-export function formatPastTime(instant: Instant, now: Instant, format: TimeFormat): string {
+function formatPastTime(instant: Instant, now: Instant, format: TimeFormat): string {
   const date = toLocalDate(instant, format.utcOffsets);
   const time = formatTime(instant, format);
   return date === toLocalDate(now, format.utcOffsets) ? time : `${formatShortDate(date)}, ${time}`;

@@ -1,13 +1,16 @@
+import type { EventKey } from '../domain/forecast/focus.ts';
 import type { DistanceUnit, TemperatureUnit } from '../domain/settings.ts';
 import { LIGHT_PERIODS, type LightPeriod, type LightTimeline } from '../domain/sun/light-timeline.ts';
 import type { EventKind } from '../domain/sun/sun-event.ts';
 import type { TimeRange } from '../domain/time/instant.ts';
+import type { LocalDate } from '../domain/time/local-date.ts';
 import type { EventDetails } from '../domain/weather/event-weather.ts';
 import { formatBearing } from './compass.ts';
+import { formatRelativeDay } from './date.ts';
 import { formatTimeRange, type TimeFormat } from './time.ts';
 import { formatSpeed, formatTemperature } from './units.ts';
 
-export const LIGHT_TITLES: Record<EventKind, string> = { sunrise: 'Morning light', sunset: 'Evening light' };
+const LIGHT_TITLES: Record<EventKind, string> = { sunrise: 'Morning light', sunset: 'Evening light' };
 
 export const LIGHT_PERIOD_LABELS: Record<LightPeriod, string> = {
   window: 'Window',
@@ -16,6 +19,11 @@ export const LIGHT_PERIOD_LABELS: Record<LightPeriod, string> = {
 };
 
 export const NO_LIGHT_PERIODS = 'No golden or blue hour: the sun stays far from the horizon.';
+
+/** Names the day unless it is today, because the focus card is out of view here. */
+export function formatLightTitle({ date, kind }: EventKey, today: LocalDate): string {
+  return date > today ? `${LIGHT_TITLES[kind]} ${formatRelativeDay(date, today)}` : LIGHT_TITLES[kind];
+}
 
 export function formatLightPeriod(range: TimeRange | null, format: TimeFormat): string {
   return range ? formatTimeRange(range, format) : 'None';

@@ -1,14 +1,18 @@
+import { NIGHT_BEFORE_TIME_OF_DAY_MS } from '../domain/alerts/plan-alerts.ts';
+import type { Metric } from '../domain/forecast/metric.ts';
 import type { Permission } from '../domain/ports.ts';
 import type { ClockFormat, DistanceUnit, TemperatureUnit } from '../domain/settings.ts';
-import type { SkyColorVerdict } from '../domain/sky-color/outlook.ts';
+import { BEST_VERDICT_MIN_SCORE, type SkyColorVerdict } from '../domain/sky-color/outlook.ts';
 import type { EventKind } from '../domain/sun/sun-event.ts';
 import { EVENT_LABELS } from './labels.ts';
+import { formatWallTime } from './time.ts';
 
 export const SETTINGS_TEXT = {
   thresholdPrefix: 'From',
   nightBeforeNotice: 'Night-before notice',
+  nightBeforeBlocked: "Night-before notices can't reach you",
+  nightBeforeBlockedDetail: 'They are turned off in system settings.',
   alertMetric: 'Alert me for',
-  alertMetricDetail: 'Also picks the best day and place',
   systemSettings: 'System settings',
   lateAlerts: 'Alerts can be late',
   lateAlertsDetail: 'Android may hold them for an hour or more unless you allow alarms and reminders.',
@@ -43,8 +47,15 @@ export function formatThresholdLabel(kind: EventKind): string {
   return `${EVENT_LABELS[kind]} threshold`;
 }
 
+export function formatAlertMetricDetail(metric: Metric): string {
+  const detail = 'Also picks the best day and place.';
+  return metric === 'skyColor'
+    ? `${detail} Sky colour runs low: its best chance starts at ${BEST_VERDICT_MIN_SCORE}.`
+    : detail;
+}
+
 export function formatNightBeforeDetail(clockFormat: ClockFormat): string {
-  return `At ${clockFormat === '24h' ? '21:00' : '9:00 PM'}, if sunrise meets its threshold`;
+  return `At ${formatWallTime(NIGHT_BEFORE_TIME_OF_DAY_MS, clockFormat)}, if sunrise meets its threshold`;
 }
 
 export const SKY_COLOR_BAND_LABELS: Record<SkyColorVerdict, string> = {

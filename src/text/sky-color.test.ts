@@ -26,7 +26,7 @@ describe.each([
   {
     name: 'sparse cirrus',
     sky: { local: [0, 0, 8] },
-    sentence: 'Little colour likely: few clouds to catch it.',
+    sentence: 'Little colour likely: not much high cloud.',
     caption: 'There is too little high cloud to catch the light.',
   },
   {

@@ -10,14 +10,14 @@ export const VERDICT_LABELS: Record<SkyColorVerdict, string> = {
 
 const CAUSES: Record<'some' | 'little', Record<FactorName, string>> = {
   some: {
-    canvas: 'few clouds to catch it',
+    canvas: 'not much high cloud',
     view: 'low cloud may hide it',
     lightPath: 'cloud may block the sun',
     air: 'haze may dull it',
     rain: 'rain may spoil it',
   },
   little: {
-    canvas: 'few clouds to catch it',
+    canvas: 'not much high cloud',
     view: 'the cloud is low and grey',
     lightPath: 'cloud blocks the sunlight',
     air: 'haze dulls the light',

@@ -1,5 +1,6 @@
 import type { ClockFormat } from '../domain/settings.ts';
 import { MINUTE_MS, type Instant, type TimeRange } from '../domain/time/instant.ts';
+import type { WallTime } from '../domain/time/local-date.ts';
 import { toWallTime, type UtcOffsets } from '../domain/time/utc-offsets.ts';
 
 /** What is needed to display an instant on a city's clock. */
@@ -10,7 +11,11 @@ export interface TimeFormat {
 
 /** "19:33" or "7:33 PM". */
 export function formatTime(instant: Instant, { utcOffsets, clockFormat }: TimeFormat): string {
-  const wallClock = new Date(toWallTime(instant, utcOffsets));
+  return formatWallTime(toWallTime(instant, utcOffsets), clockFormat);
+}
+
+export function formatWallTime(wallTime: WallTime, clockFormat: ClockFormat): string {
+  const wallClock = new Date(wallTime);
   const hour = wallClock.getUTCHours();
   const minute = String(wallClock.getUTCMinutes()).padStart(2, '0');
   if (clockFormat === '24h') return `${String(hour).padStart(2, '0')}:${minute}`;

@@ -7,7 +7,7 @@ import { formatEventDay, formatSlotName } from './event-name.ts';
 import { describeScore } from './score.ts';
 import { VERDICT_LABELS } from './sky-color.ts';
 
-const DAYS_WITH_POSSESSIVE = ['today', 'tonight', 'tomorrow'];
+const DAYS_WITH_POSSESSIVE = ['today', 'tomorrow'];
 
 export const WEEK_TEXT = {
   title: 'Next 7 days',

@@ -26,7 +26,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SunriseIcon, SunsetIcon } from './graphics/event-icons.tsx';
+import { SunriseIcon, SunsetIcon, TodayIcon } from './graphics/event-icons.tsx';
 import { colors, type ColorName } from './tokens.ts';
 
 // Icons are imported one by one, because the package root adds 2.6 MB to the bundle.
@@ -59,6 +59,7 @@ const ICONS = {
   star: Star,
   sunrise: SunriseIcon,
   sunset: SunsetIcon,
+  today: TodayIcon,
   wind: Wind,
 };
 export type IconName = keyof typeof ICONS;

@@ -97,6 +97,17 @@ test.describe('pending alerts', () => {
 
     await expect(app.focusCard).toBeVisible();
   });
+
+  test('scroll Today to the top when tapped', async ({ app, device }) => {
+    await app.openTab('Today');
+    await app.weekCard.scrollIntoViewIfNeeded();
+    await app.openTab('Settings');
+    await device.advanceTimeTo('2027-09-23T18:33+01:00');
+
+    await app.deliveredAlert.click();
+
+    await expect(app.focusCard).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test('the night-before notice comes at 21:00, in addition to the dawn alert', async ({ app }) => {

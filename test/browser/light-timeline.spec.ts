@@ -56,3 +56,9 @@ test('says that Longyearbyen has no golden or blue hour in midwinter', async ({ 
 
   await expect(app.lightCard).toContainText('No golden or blue hour');
 });
+
+test("moves on to tomorrow's blue hour in Tromsø once today's twilight is over", async ({ app }) => {
+  await app.openWithCache({ city: TROMSO, time: '2026-12-21T20:00+01:00', weather: POLAR_WEATHER });
+
+  await expect(app.lightCard).toContainText(/Morning light tomorrow.*Blue hour\s*09:3\d/);
+});

@@ -1,14 +1,12 @@
 import { expect } from '@playwright/test';
 import { SCORE_100 } from '../support/responses.ts';
 import { test } from './support/fixtures.ts';
+import { swipeFinger } from './support/swipe.ts';
 
 const UNAVAILABLE_TOAST = /^The forecast service is unavailable/;
 
-async function pullDown(page) {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 195, y: 150 }] });
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 195, y: 350 }] });
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+function pullDown(page) {
+  return swipeFinger(page, { x: 195, y: 150 }, { x: 0, y: 200 });
 }
 
 test('the first load shows no score until the response arrives', async ({ app, backend }) => {

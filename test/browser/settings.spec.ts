@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { LISBON } from '../support/cities.ts';
 import { test } from './support/fixtures.ts';
+import { swipeFinger } from './support/swipe.ts';
 
 const path = '/settings';
 
@@ -18,8 +19,6 @@ function recordStorageWrites(page) {
 }
 
 async function dragSlider(slider, fromValue, toValue) {
-  // A slider has no width until it has measured its container.
-  await expect(slider).toBeVisible();
   const { mouse } = slider.page();
   const { x, y, width, height } = await slider.boundingBox();
   await mouse.move(x + (width * fromValue) / 100, y + height / 2);
@@ -59,6 +58,27 @@ test('the 12-hour clock applies to every tab', async ({ app }) => {
     await expect(app.getText(/7:33\sPM/).first()).toBeVisible();
     await expect(app.getText(/\b(0\d|1[3-9]|2[0-3]):\d\d/)).toHaveCount(0);
   }
+});
+
+test('scrolling from a slider leaves its threshold', async ({ app, page }) => {
+  await app.open({ path });
+  const slider = app.getSlider('Sunset threshold');
+  const { x, y } = await slider.boundingBox();
+
+  await swipeFinger(page, { x: x + 15, y: y + 24 }, { x: 0, y: -200 });
+
+  await expect.poll(async () => (await slider.boundingBox()).y).toBeLessThan(y);
+  await expect(slider).toHaveAttribute('aria-valuenow', '70');
+});
+
+test('a finger drags a slider', async ({ app, page }) => {
+  await app.open({ path, settings: { sunsetAlertOn: true } });
+  await expect(app.alertStatus).toContainText('Next alert');
+  const { x, y, width } = await app.getSlider('Sunset threshold').boundingBox();
+
+  await swipeFinger(page, { x: x + 0.7 * width, y: y + 24 }, { x: 0.3 * width, y: 0 });
+
+  await app.expectAlerts([]);
 });
 
 test('a slider drag writes the settings once', async ({ app, page }) => {

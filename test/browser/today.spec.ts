@@ -133,7 +133,7 @@ test.describe('the event cards', () => {
 
     await app.openWithCache({ city: REYKJAVIK, time: '2026-06-21T15:00Z', weather });
 
-    await expect(app.focusCard).toContainText(/Sunset tonight.*00:04.*in 9 h 4 min.*23:19–00:34/);
+    await expect(app.focusCard).toContainText(/Sunset Sunday night.*00:04.*in 9 h 4 min.*23:19–00:34/);
   });
 });
 

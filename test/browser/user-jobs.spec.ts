@@ -23,6 +23,14 @@ test('at 22:00, deciding on an alarm takes no tap and no scroll', async ({ app }
   }
 });
 
+test('at 22:00, the sunrise needs no scroll on a short phone either', async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 647 });
+
+  await app.open({ time: '2027-09-23T22:00+01:00', weather: { details: LIT_CIRRUS } });
+
+  await expect(app.secondaryVerdict).toBeInViewport({ ratio: 1 });
+});
+
 test('finding the best morning takes no tap, even when a sunset scores higher', async ({ app }) => {
   await app.open({
     weather: { conditions: SCORE_100, days: { '2027-09-26': { morningConditions: SCORE_82 } } },

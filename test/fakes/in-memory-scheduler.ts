@@ -28,7 +28,7 @@ export function createInMemoryScheduler(now: () => Instant): InMemoryScheduler {
 
   const scheduler: InMemoryScheduler = {
     isSupported: true,
-    access: { permission: 'unknown', hasExactAlarms: true },
+    access: { permission: 'unknown', hasExactAlarms: true, isNightBeforeBlocked: false },
     promptAnswer: 'granted',
     getAccess: async () => scheduler.access,
     async requestPermission() {

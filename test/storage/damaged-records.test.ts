@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { clearCache } from '../../src/state/actions/clear-cache.ts';
+import { selectCity } from '../../src/state/actions/select-city.ts';
 import { alertStatusAtom } from '../../src/state/atoms/alerts.ts';
 import { comparisonAtom } from '../../src/state/atoms/cities.ts';
 import { cityForecastAtom } from '../../src/state/atoms/forecast.ts';
@@ -123,4 +124,15 @@ test('settings that were unreadable at launch are read on the next resume', asyn
   ports.storage.unreadableKeys.clear();
   await handleAppOpened(app);
   expect(app.store.get(settingsAtom)).toMatchObject(SETTINGS);
+});
+
+test('selecting a city after a failed read of the settings keeps them', async () => {
+  const ports = await createStoredState();
+  ports.storage.unreadableKeys.add('settings');
+  const app = await launchApp(ports);
+  ports.storage.unreadableKeys.clear();
+
+  await selectCity(app, LISBON);
+
+  expect((await launchApp(ports)).store.get(settingsAtom)).toMatchObject(SETTINGS);
 });

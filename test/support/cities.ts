@@ -121,16 +121,6 @@ export const REYKJAVIK: City = {
   timeZone: 'Atlantic/Reykjavik',
 };
 
-export const SAINT_PETERSBURG: City = {
-  id: '498817',
-  name: 'Saint Petersburg',
-  region: 'St.-Petersburg',
-  country: 'RU',
-  lat: 59.94,
-  lon: 30.31,
-  timeZone: 'Europe/Moscow',
-};
-
 export const TOKYO: City = {
   id: '1850147',
   name: 'Tokyo',

@@ -4,7 +4,7 @@ import { getMetricScores } from '../forecast/metric.ts';
 import type { Settings } from '../settings.ts';
 import type { Instant } from '../time/instant.ts';
 import { getSnapshotEnd } from '../weather/forecast-snapshot.ts';
-import { ALERT_HORIZON_MS, isAnyAlertOn, isWithinAlertHorizon } from './plan-alerts.ts';
+import { ALERT_HORIZON_MS, getNightBeforeTime, isAnyAlertOn, isWithinAlertHorizon } from './plan-alerts.ts';
 import type { ScheduledAlert } from './scheduled-alert.ts';
 
 /** Why no alert can fire. */
@@ -43,7 +43,7 @@ export function getAlertStatus({
   const futureAlerts = records.filter((record) => record.fireAt > now).sort((a, b) => a.fireAt - b.fireAt);
   const forecastEnd = forecast.snapshot ? getSnapshotEnd(forecast.snapshot, forecast.utcOffsets) : 0;
   const knownUntil = Math.max(forecastEnd, ...futureAlerts.map((alert) => alert.time));
-  const coveredUntil = Math.min((lastRebuild?.rebuiltAt ?? now) + ALERT_HORIZON_MS, knownUntil);
+  const coveredUntil = Math.min(getPlanEnd(forecast, settings, lastRebuild?.rebuiltAt ?? now), knownUntil);
 
   const [nextAlert] = futureAlerts;
   if (nextAlert) return { type: 'scheduled', nextAlert, coveredUntil };
@@ -58,6 +58,14 @@ export function getAlertStatus({
   return hasScore
     ? { type: 'idle', reason: 'belowThreshold', coveredUntil }
     : { type: 'inactive', reason: 'noForecast' };
+}
+
+/** A sunrise beyond the horizon is not planned, although its night-before notice can lie within it. */
+function getPlanEnd({ days, utcOffsets }: CityForecast, settings: Settings, rebuiltAt: Instant): Instant {
+  const horizon = rebuiltAt + ALERT_HORIZON_MS;
+  const unplannedDay = days.find(({ sunrise }) => sunrise !== null && sunrise.time > horizon);
+  if (!settings.nightBeforeNoticeOn || !unplannedDay) return horizon;
+  return Math.min(horizon, getNightBeforeTime(unplannedDay.date, utcOffsets));
 }
 
 function isMonitored({ kind }: EventForecast, settings: Settings): boolean {

@@ -1,7 +1,7 @@
 import { getThresholdKey, type Settings } from '../settings.ts';
 import { HOUR_MS, type Instant } from '../time/instant.ts';
-import { addDays, getMidnight } from '../time/local-date.ts';
-import { toInstant } from '../time/utc-offsets.ts';
+import { addDays, getMidnight, type LocalDate } from '../time/local-date.ts';
+import { toInstant, type UtcOffsets } from '../time/utc-offsets.ts';
 import type { AlertEvent, ScheduledAlert } from './scheduled-alert.ts';
 
 export const ALERT_HORIZON_MS = 48 * HOUR_MS;
@@ -10,6 +10,10 @@ const LEAD_TIME_MS = HOUR_MS;
 
 export function getEventAlertId({ cityId, date, kind }: AlertEvent): string {
   return `${cityId}:${date}:${kind}`;
+}
+
+export function getNightBeforeTime(sunriseDate: LocalDate, offsets: UtcOffsets): Instant {
+  return toInstant(getMidnight(addDays(sunriseDate, -1)) + NIGHT_BEFORE_TIME_OF_DAY_MS, offsets);
 }
 
 export function isAnyAlertOn({
@@ -46,10 +50,7 @@ function planEventAlerts(event: AlertEvent, settings: Settings): ScheduledAlert[
   const id = getEventAlertId(event);
   const alerts: ScheduledAlert[] = [];
   if (event.kind === 'sunrise' && settings.nightBeforeNoticeOn) {
-    const fireAt = toInstant(
-      getMidnight(addDays(event.date, -1)) + NIGHT_BEFORE_TIME_OF_DAY_MS,
-      event.utcOffsets,
-    );
+    const fireAt = getNightBeforeTime(event.date, event.utcOffsets);
     alerts.push({ ...event, id: `${id}:eve`, channel: 'nightBefore', fireAt, metric, score });
   }
   if (settings[`${event.kind}AlertOn`]) {

@@ -2,11 +2,9 @@ import { getTimes } from 'suncalc';
 import type { Coordinates } from '../cities/city.ts';
 import { findAltitudeCrossing } from '../sun/sun-altitude.ts';
 import type { SunEvent } from '../sun/sun-event.ts';
-import { DAY_MS, roundToMinute, type TimeRange } from '../time/instant.ts';
+import { HALF_DAY_MS, roundToMinute, type TimeRange } from '../time/instant.ts';
 import type { CanvasLayer } from './factors.ts';
 import type { SkyColorOutlook } from './outlook.ts';
-
-const HALF_DAY_MS = DAY_MS / 2;
 
 /** The true sun altitudes between which a layer is lit by rays that skim the lower atmosphere. */
 const PEAK_ALTITUDES_DEG: Record<CanvasLayer, { upper: number; lower: number }> = {

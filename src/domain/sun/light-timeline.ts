@@ -1,5 +1,5 @@
 import type { Coordinates } from '../cities/city.ts';
-import { DAY_MS, roundToMinute, type Instant, type TimeRange } from '../time/instant.ts';
+import { HALF_DAY_MS, roundToMinute, type Instant, type TimeRange } from '../time/instant.ts';
 import type { LocalDate } from '../time/local-date.ts';
 import type { UtcOffsets } from '../time/utc-offsets.ts';
 import { findAltitudeCrossing } from './sun-altitude.ts';
@@ -19,7 +19,6 @@ interface AltitudeRange {
 
 const GOLDEN_HOUR: AltitudeRange = { lowerDeg: -4, upperDeg: 6 };
 const BLUE_HOUR: AltitudeRange = { lowerDeg: -6, upperDeg: -4 };
-const HALF_DAY_MS = DAY_MS / 2;
 
 interface MorningOrEvening {
   date: LocalDate;

@@ -11,6 +11,7 @@ export interface TimeRange {
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const HALF_DAY_MS = 12 * HOUR_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // The upper bound keeps a corrupt value from making Date throw a RangeError.

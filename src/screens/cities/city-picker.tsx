@@ -83,7 +83,6 @@ export function CityPicker(): ReactNode {
       windowSize={5}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );

@@ -14,6 +14,7 @@ import { DescribedTouchable } from '../../ui/controls/described-touchable.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout/row.tsx';
 import { TableRow } from '../../ui/layout/table-row.tsx';
+import { useLayout } from '../../ui/layout/use-layout.ts';
 import { Score } from '../../ui/score/score.tsx';
 import { Text } from '../../ui/text.tsx';
 import { colors, spacing } from '../../ui/tokens.ts';
@@ -60,13 +61,14 @@ export function HistoryDayRow({ row, isExpanded, onToggle }: HistoryDayRowProps)
         aria-expanded={isExpanded}
         pressedColor="raised"
         onPress={() => onToggle(row.date)}
-        style={styles.summary}
       >
-        <TableRow label={dayLabel} columns={EVENT_KINDS}>
-          {(kind) => <EventSummary row={row} kind={kind} />}
-        </TableRow>
-        <View style={styles.chevron}>
-          <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} color="soft" />
+        <View style={styles.summary}>
+          <TableRow label={dayLabel} columns={EVENT_KINDS}>
+            {(kind) => <EventSummary row={row} kind={kind} />}
+          </TableRow>
+          <View style={styles.chevron}>
+            <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} color="soft" />
+          </View>
         </View>
       </DescribedTouchable>
       {isExpanded && (
@@ -80,6 +82,7 @@ export function HistoryDayRow({ row, isExpanded, onToggle }: HistoryDayRowProps)
 
 function EventSummary({ row, kind }: { row: HistoryRow; kind: EventKind }): ReactNode {
   const format = useTimeFormat(row);
+  const { isSmall } = useLayout();
   const event = row[kind];
   if (!event)
     return (
@@ -95,7 +98,7 @@ function EventSummary({ row, kind }: { row: HistoryRow; kind: EventKind }): Reac
       ) : (
         <Score name={EVENT_LABELS[kind]} score={event.predictionScore} />
       )}
-      <Row wraps gap="xs">
+      <Row wraps gap="xs" style={(isSmall || format.clockFormat === '12h') && styles.stacked}>
         <Text variant="small" color="soft" isNumeric>
           {formatTime(event.time, format)}
         </Text>
@@ -114,14 +117,8 @@ function EventSummary({ row, kind }: { row: HistoryRow; kind: EventKind }): Reac
 
 const styles = StyleSheet.create({
   summary: { ...ROW_PADDING, minHeight: 55, justifyContent: 'center' },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   expanded: { backgroundColor: colors.raised },
-  chevron: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: '100%',
-    justifyContent: 'center',
-    paddingLeft: spacing.xxs,
-  },
+  chevron: { position: 'absolute', top: 0, bottom: 0, right: spacing.md, justifyContent: 'center' },
   details: { ...ROW_PADDING, paddingTop: 0, paddingBottom: spacing.md, gap: spacing.sm },
 });

@@ -2,7 +2,12 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EVENT_KINDS } from '../../domain/sun/sun-event.ts';
 import { METRIC_LABELS } from '../../text/labels.ts';
-import { formatAlertSwitchLabel, formatNightBeforeDetail, SETTINGS_TEXT } from '../../text/settings.ts';
+import {
+  formatAlertMetricDetail,
+  formatAlertSwitchLabel,
+  formatNightBeforeDetail,
+  SETTINGS_TEXT,
+} from '../../text/settings.ts';
 import { ListRow, SwitchRow } from '../../ui/controls/list-row.tsx';
 import { RadioGroup } from '../../ui/controls/radio-group.tsx';
 import { Card, Divider } from '../../ui/layout/card.tsx';
@@ -35,7 +40,7 @@ export function AlertRulesCard(): ReactNode {
         onChange={(nightBeforeNoticeOn) => applyChanges({ nightBeforeNoticeOn })}
       />
       <Divider />
-      <ListRow title={SETTINGS_TEXT.alertMetric} detail={SETTINGS_TEXT.alertMetricDetail} />
+      <ListRow title={SETTINGS_TEXT.alertMetric} detail={formatAlertMetricDetail(settings.alertMetric)} />
       <View style={[styles.control, styles.metrics]}>
         <RadioGroup
           variant="chips"

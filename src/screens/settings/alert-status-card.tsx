@@ -2,9 +2,9 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { requestExactAlarms } from '../../state/actions/notification-access.ts';
-import { alertStatusAtom, needsExactAlarmsAtom } from '../../state/atoms/alerts.ts';
+import { alertStatusAtom, isNightBeforeBlockedAtom, needsExactAlarmsAtom } from '../../state/atoms/alerts.ts';
 import { cityForecastAtom } from '../../state/atoms/forecast.ts';
-import { clockFormatAtom } from '../../state/atoms/settings.ts';
+import { settingsAtom } from '../../state/atoms/stored.ts';
 import { formatAlertStatus, formatCoverage } from '../../text/alert-status.ts';
 import { SETTINGS_TEXT } from '../../text/settings.ts';
 import { Button } from '../../ui/controls/button.tsx';
@@ -16,7 +16,8 @@ import { useApp } from '../shell/app-provider.tsx';
 export function AlertStatusCard(): ReactNode {
   const status = useAtomValue(alertStatusAtom);
   const forecast = useAtomValue(cityForecastAtom);
-  const clockFormat = useAtomValue(clockFormatAtom);
+  const { clockFormat, nightBeforeNoticeOn } = useAtomValue(settingsAtom);
+  const isNightBeforeBlocked = useAtomValue(isNightBeforeBlockedAtom);
   const needsExactAlarms = useAtomValue(needsExactAlarmsAtom);
   if (!forecast) return null;
 
@@ -33,6 +34,13 @@ export function AlertStatusCard(): ReactNode {
         icon={status.type === 'scheduled' ? 'alert' : 'alertOff'}
         {...formatAlertStatus(status, forecast.days[0].date, format)}
       />
+      {nightBeforeNoticeOn && isNightBeforeBlocked && (
+        <ListRow
+          icon="info"
+          title={SETTINGS_TEXT.nightBeforeBlocked}
+          detail={SETTINGS_TEXT.nightBeforeBlockedDetail}
+        />
+      )}
       {needsExactAlarms && <ExactAlarmWarning />}
     </Card>
   );

@@ -17,6 +17,7 @@ export function ThresholdSlider({ kind }: { kind: EventKind }): ReactNode {
 
   return (
     <ScoreSlider
+      key={thresholdKey}
       label={label}
       value={settings[thresholdKey]}
       step={THRESHOLD_STEP}

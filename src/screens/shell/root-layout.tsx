@@ -1,7 +1,7 @@
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { hasSelectedCityAtom } from '../../state/atoms/settings.ts';
 import { isLoadedAtom } from '../../state/atoms/stored.ts';
 import { colors } from '../../ui/tokens.ts';
@@ -15,6 +15,9 @@ const THEME = {
 export function RootLayout(): ReactNode {
   const isLoaded = useAtomValue(isLoadedAtom);
   const hasSelectedCity = useAtomValue(hasSelectedCityAtom);
+  useEffect(() => {
+    if (isLoaded) void SplashScreen.hideAsync();
+  }, [isLoaded]);
   if (!isLoaded) return null;
 
   return (

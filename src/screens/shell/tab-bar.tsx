@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SCREEN_TITLES } from '../../text/shell.ts';
 import { Touchable } from '../../ui/controls/touchable.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -9,11 +9,14 @@ import { Text } from '../../ui/text.tsx';
 import { colors, radius, sizes, spacing } from '../../ui/tokens.ts';
 
 export const TABS = [
-  { routeName: 'index', label: SCREEN_TITLES.today, icon: 'sunrise' },
+  { routeName: 'index', label: SCREEN_TITLES.today, icon: 'today' },
   { routeName: 'cities', label: SCREEN_TITLES.cities, icon: 'city' },
   { routeName: 'history', label: SCREEN_TITLES.history, icon: 'history' },
   { routeName: 'settings', label: SCREEN_TITLES.settings, icon: 'settings' },
 ] as const;
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** A bottom bar, or a rail on the left of a wide screen. */
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactNode {
@@ -31,7 +34,10 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
       style={
         isWide
           ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]
-          : [styles.bar, { paddingBottom: insets.bottom }]
+          : [
+              styles.bar,
+              { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+            ]
       }
     >
       <View role="tablist" style={isWide ? styles.railTabs : styles.barTabs}>
@@ -43,7 +49,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
           return (
             <Touchable
               key={route.name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               pressedColor="card"
               onPress={() => handleTabPress(route.key)}

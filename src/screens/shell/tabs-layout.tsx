@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { focusSelectionAtom } from '../../state/atoms/forecast.ts';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusNextEvent } from '../../state/actions/focus-next-event.ts';
 import { useLayout } from '../../ui/layout/use-layout.ts';
 import { useApp } from './app-provider.tsx';
 import { TabBar, TABS } from './tab-bar.tsx';
@@ -14,6 +14,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScreenInsets>{children}</TabScreenInsets>}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       {TABS.map(({ routeName }) => (
@@ -23,15 +24,21 @@ export function TabsLayout(): ReactNode {
   );
 }
 
+/** Removes the safe area inset on the side where the tab bar already applies it. */
+function TabScreenInsets({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const tabBarSide = useLayout().isWide ? 'left' : 'bottom';
+  return <SafeAreaInsetsContext value={{ ...insets, [tabBarSide]: 0 }}>{children}</SafeAreaInsetsContext>;
+}
+
 function useOpenTodayOnAlertTap(): void {
-  const { scheduler } = useApp().ports;
-  const setFocusSelection = useSetAtom(focusSelectionAtom);
+  const app = useApp();
   useEffect(
     () =>
-      scheduler.onTap(() => {
-        setFocusSelection(null);
+      app.ports.scheduler.onTap(() => {
+        focusNextEvent(app);
         router.navigate('/');
       }),
-    [scheduler, setFocusSelection],
+    [app],
   );
 }

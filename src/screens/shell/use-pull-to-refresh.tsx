@@ -7,13 +7,13 @@ import { useApp } from './app-provider.tsx';
 /** Returns the `refreshControl` of a scroll view. It spins for a pull only, not for automatic refreshes. */
 export function usePullToRefresh(): ReactElement<RefreshControlProps> {
   const app = useApp();
-  const [isPulled, setIsPulled] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh(): Promise<void> {
-    setIsPulled(true);
+    setIsRefreshing(true);
     await refreshWeather(app, 'manual');
-    setIsPulled(false);
+    setIsRefreshing(false);
   }
 
-  return <RefreshControl refreshing={isPulled} onRefresh={handleRefresh} />;
+  return <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />;
 }

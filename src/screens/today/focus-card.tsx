@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasWeatherFor, type CityForecast } from '../../domain/forecast/city-forecast.ts';
 import type { EventForecast } from '../../domain/forecast/event-forecast.ts';
 import type { EventSlot } from '../../domain/forecast/focus.ts';
+import { getBand } from '../../domain/scores/band.ts';
 import { isPolarNight } from '../../domain/sun/sun-times.ts';
 import { nowAtom } from '../../state/atoms/now.ts';
 import { describeOutlook } from '../../text/sky-color.ts';
@@ -34,7 +35,7 @@ export function FocusCard({ slot, forecast, isLoading }: FocusCardProps): ReactN
   const [digits, period] = formatTime(event.time, format).split(' ');
   return (
     <Card testID="focus-card" isFullBleed>
-      <SkyBackdrop score={event.predictionScore}>
+      <SkyBackdrop band={event.predictionScore === null ? null : getBand(event.predictionScore)}>
         <SplitRow align="flex-start" style={styles.summary}>
           <View style={styles.timeColumn}>
             <EventTitle slot={slot} forecast={forecast} />
@@ -84,7 +85,7 @@ function PolarCard({ slot, forecast }: Omit<FocusCardProps, 'isLoading'>): React
   const isNight = isPolarNight(forecast.city, slot.date, forecast.utcOffsets);
   return (
     <Card testID="focus-card" isFullBleed>
-      <SkyBackdrop score={null}>
+      <SkyBackdrop band={isNight ? null : 'good'}>
         <EventTitle slot={slot} forecast={forecast} variant="title" />
       </SkyBackdrop>
       <View style={styles.details}>

@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CityForecast } from '../../domain/forecast/city-forecast.ts';
 import type { EventSlot } from '../../domain/forecast/focus.ts';
-import { computeLightTimeline, LIGHT_PERIODS, type LightTimeline } from '../../domain/sun/light-timeline.ts';
+import {
+  computeLightTimeline,
+  type LightPeriod,
+  type LightTimeline,
+} from '../../domain/sun/light-timeline.ts';
 import type { EventKind } from '../../domain/sun/sun-event.ts';
 import { computeSunAzimuth } from '../../domain/sun/sun-times.ts';
 import { nowAtom } from '../../state/atoms/now.ts';
@@ -14,8 +18,8 @@ import {
   formatEventBearing,
   formatEventWeather,
   formatLightPeriod,
+  formatLightTitle,
   LIGHT_PERIOD_LABELS,
-  LIGHT_TITLES,
   NO_LIGHT_PERIODS,
 } from '../../text/light.ts';
 import { formatTime, type TimeFormat } from '../../text/time.ts';
@@ -28,6 +32,11 @@ import { Row, SplitRow } from '../../ui/layout/row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useTimeFormat } from '../shell/use-time-format.ts';
+
+const LEGEND_ORDER: Record<EventKind, readonly LightPeriod[]> = {
+  sunrise: ['window', 'blue', 'golden'],
+  sunset: ['window', 'golden', 'blue'],
+};
 
 export function LightCard({
   date,
@@ -49,7 +58,7 @@ export function LightCard({
   return (
     <Card testID="light-card">
       <SplitRow>
-        <Heading>{LIGHT_TITLES[kind]}</Heading>
+        <Heading>{formatLightTitle({ date, kind }, forecast.days[0].date)}</Heading>
         {event && <Bearing kind={kind} azimuthDeg={computeSunAzimuth(forecast.city, event.time)} />}
       </SplitRow>
       {timeline ? (
@@ -62,7 +71,7 @@ export function LightCard({
             }
             now={{ time: now, label: TODAY_TEXT.now }}
           />
-          <Legend timeline={timeline} format={format} />
+          <Legend kind={kind} timeline={timeline} format={format} />
         </>
       ) : (
         <Text color="soft">{NO_LIGHT_PERIODS}</Text>
@@ -87,10 +96,18 @@ function Bearing({ kind, azimuthDeg }: { kind: EventKind; azimuthDeg: number }):
   );
 }
 
-function Legend({ timeline, format }: { timeline: LightTimeline; format: TimeFormat }): ReactNode {
+function Legend({
+  kind,
+  timeline,
+  format,
+}: {
+  kind: EventKind;
+  timeline: LightTimeline;
+  format: TimeFormat;
+}): ReactNode {
   return (
     <SplitRow style={styles.legend}>
-      {LIGHT_PERIODS.map((period) => (
+      {LEGEND_ORDER[kind].map((period) => (
         <View key={period} accessible>
           <Row gap="xs">
             <LightPeriodSwatch period={period} />

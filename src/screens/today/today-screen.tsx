@@ -1,9 +1,9 @@
-import { useScrollToTop } from 'expo-router';
 import { useAtom, useAtomValue } from 'jotai';
-import { startTransition, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { CityForecast } from '../../domain/forecast/city-forecast.ts';
 import { getFocus, type EventKey } from '../../domain/forecast/focus.ts';
+import { getLightSlot } from '../../domain/forecast/light-slot.ts';
 import { cityForecastAtom, focusSelectionAtom, isAwaitingForecastAtom } from '../../state/atoms/forecast.ts';
 import { nowAtom } from '../../state/atoms/now.ts';
 import { DISCLAIMER } from '../../text/shell.ts';
@@ -12,6 +12,7 @@ import { Button } from '../../ui/controls/button.tsx';
 import { Column, Columns } from '../../ui/layout/columns.tsx';
 import { Deferred } from '../../ui/layout/deferred.tsx';
 import { Screen, useContentStyle } from '../../ui/layout/screen.tsx';
+import { useLayout } from '../../ui/layout/use-layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { usePullToRefresh } from '../shell/use-pull-to-refresh.tsx';
 import { useScreenShown } from '../shell/use-screen-shown.ts';
@@ -25,6 +26,7 @@ import { RatingsCard } from './ratings-card.tsx';
 import { SecondaryCard } from './secondary-card.tsx';
 import { SkyColorCard } from './sky-color-card.tsx';
 import { TodayHeader } from './today-header.tsx';
+import { useScrollReset } from './use-scroll-reset.ts';
 import { WeekCard } from './week-card.tsx';
 
 /** The scroll offset at which the focus event's time and score have left the screen. */
@@ -41,15 +43,24 @@ function TodayContent({ forecast }: { forecast: CityForecast }): ReactNode {
   const isLoading = useAtomValue(isAwaitingForecastAtom);
   const [selection, setSelection] = useAtom(focusSelectionAtom);
   const [isScrolled, setIsScrolled] = useState(false);
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollRef = useScrollReset(forecast.city.id, selection);
+  const { isShort } = useLayout();
   const contentStyle = useContentStyle(2);
   const refreshControl = usePullToRefresh();
 
-  useScrollToTop(scrollRef);
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [selection, forecast.city.id]);
-
   const { primary, secondary, isSecondaryNext, isSelected } = getFocus(forecast, now, selection);
   const selectEvent = ({ date, kind }: EventKey): void => startTransition(() => setSelection({ date, kind }));
+  // The next event must be readable without scrolling.
+  const isSecondaryFirst = isShort && isSecondaryNext && !isSelected;
+  const secondaryCard = (
+    <SecondaryCard
+      slot={secondary}
+      forecast={forecast}
+      isNext={isSecondaryNext}
+      isLoading={isLoading}
+      onSelect={selectEvent}
+    />
+  );
 
   return (
     <View style={styles.container}>
@@ -73,16 +84,11 @@ function TodayContent({ forecast }: { forecast: CityForecast }): ReactNode {
                 onPress={() => startTransition(() => setSelection(null))}
               />
             )}
+            {isSecondaryFirst && secondaryCard}
             <FocusCard slot={primary} forecast={forecast} isLoading={isLoading} />
             <RatingsCard event={primary.event} snapshot={forecast.snapshot} isLoading={isLoading} />
             <CurrentConditionsCard forecast={forecast} isLoading={isLoading} />
-            <SecondaryCard
-              slot={secondary}
-              forecast={forecast}
-              isNext={isSecondaryNext}
-              isLoading={isLoading}
-              onSelect={selectEvent}
-            />
+            {!isSecondaryFirst && secondaryCard}
             <Text variant="caption" color="soft" isCentered>
               {DISCLAIMER}
             </Text>
@@ -90,7 +96,7 @@ function TodayContent({ forecast }: { forecast: CityForecast }): ReactNode {
           <Column>
             <Deferred key={forecast.city.id}>
               {primary.event && <SkyColorCard event={primary.event} forecast={forecast} />}
-              <LightCard date={primary.date} kind={primary.kind} event={primary.event} forecast={forecast} />
+              <LightCard {...getLightSlot(primary, forecast, now)} forecast={forecast} />
               <WeekCard
                 forecast={forecast}
                 focusEvent={isSelected ? primary.event : null}

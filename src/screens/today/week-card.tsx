@@ -39,9 +39,16 @@ export function WeekCard({ forecast, focusEvent, onSelect }: WeekCardProps): Rea
 
   return (
     <Card testID="week-card">
-      <SplitRow align="baseline">
+      <SplitRow align="flex-start">
         <Heading>{WEEK_TEXT.title}</Heading>
-        {best && <Text weight="medium">{formatBestEvent(best, forecast)}</Text>}
+        <View style={styles.bestEvents}>
+          {best && <Text weight="medium">{formatBestEvent(best, forecast)}</Text>}
+          {bestOfOtherKind && (
+            <Text variant="small" color="soft">
+              {formatBestOfKind(bestOfOtherKind, forecast)}
+            </Text>
+          )}
+        </View>
       </SplitRow>
       <View style={styles.grid}>
         {!isSmall && (
@@ -75,21 +82,14 @@ export function WeekCard({ forecast, focusEvent, onSelect }: WeekCardProps): Rea
           </View>
         ))}
       </View>
-      <SplitRow>
-        {hasColorMark && (
-          <Row gap="xs">
-            <Icon name="skyColor" size={11} color="golden" isFilled />
-            <Text variant="small" color="soft">
-              {VERDICT_LABELS.best}
-            </Text>
-          </Row>
-        )}
-        {bestOfOtherKind && (
-          <Text variant="small" weight="medium">
-            {formatBestOfKind(bestOfOtherKind, forecast)}
+      {hasColorMark && (
+        <Row gap="xs">
+          <Icon name="skyColor" size={11} color="golden" isFilled />
+          <Text variant="small" color="soft">
+            {VERDICT_LABELS.best}
           </Text>
-        )}
-      </SplitRow>
+        </Row>
+      )}
       <Text variant="caption" color="soft">
         {WEEK_TEXT.legend}
       </Text>
@@ -103,6 +103,7 @@ export function WeekCard({ forecast, focusEvent, onSelect }: WeekCardProps): Rea
 }
 
 const styles = StyleSheet.create({
+  bestEvents: { alignItems: 'flex-end', maxWidth: '100%', paddingTop: spacing.xxs },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

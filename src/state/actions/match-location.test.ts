@@ -6,6 +6,7 @@ import { locationStatusAtom } from '../atoms/cities.ts';
 import { selectedCityAtom } from '../atoms/settings.ts';
 import { settingsAtom } from '../atoms/stored.ts';
 import { handleAppOpened } from '../lifecycle.ts';
+import { handleScreenShown } from './handle-screen-shown.ts';
 import { matchLocation } from './match-location.ts';
 
 test('the device position is neither sent nor stored', async () => {
@@ -37,4 +38,12 @@ test('a refusal on the first run survives the resume that follows the prompt', a
   await matchLocation(app);
   await handleAppOpened(app);
   expect(store.get(settingsAtom).locationPermission).toBe('denied');
+});
+
+test('a failure is dismissed when the user leaves Cities', async () => {
+  const { app, store, locator } = await openApp();
+  locator.position = null;
+  expect(await matchLocation(app)).toBe('failed');
+  await handleScreenShown(app, 'today');
+  expect(store.get(locationStatusAtom)).toBe('idle');
 });

@@ -23,6 +23,10 @@ export async function matchLocation(app: App): Promise<'matched' | 'failed' | 's
   return 'matched';
 }
 
+export function dismissLocationFailure({ store }: App): void {
+  if (store.get(locationStatusAtom) !== 'locating') store.set(locationStatusAtom, 'idle');
+}
+
 /** The device position exists only inside this function. */
 async function findDeviceCity(app: App): Promise<City | LocationFailure> {
   const { locator } = app.ports;

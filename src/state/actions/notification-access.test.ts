@@ -54,3 +54,10 @@ test('a failure to open system settings shows a toast', async () => {
   await openSystemSettings(app);
   expect(toasts).toEqual([TOASTS.systemSettingsFailed]);
 });
+
+test('a refusal is remembered when the system later reports that it can ask again', async () => {
+  const { app, store, scheduler } = await openAndDeny();
+  scheduler.access.permission = 'unknown';
+  await handleAppOpened(app);
+  expect(store.get(settingsAtom).notifPermission).toBe('denied');
+});

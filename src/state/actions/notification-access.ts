@@ -1,6 +1,6 @@
 import { TOASTS } from '../../text/toasts.ts';
 import type { App } from '../app.ts';
-import { hasExactAlarmsAtom } from '../atoms/alerts.ts';
+import { hasExactAlarmsAtom, isNightBeforeBlockedAtom } from '../atoms/alerts.ts';
 import { settingsAtom } from '../atoms/stored.ts';
 import { rebuildAlerts } from './rebuild-alerts.ts';
 import { saveSettings } from './save-settings.ts';
@@ -11,9 +11,13 @@ export async function syncNotificationAccess(app: App): Promise<void> {
   const access = await app.ports.scheduler.getAccess().catch(() => null);
   if (!access) return;
   app.store.set(hasExactAlarmsAtom, access.hasExactAlarms);
-  if (access.permission !== app.store.get(settingsAtom).notifPermission) {
-    await saveSettings(app, { notifPermission: access.permission });
-  }
+  app.store.set(isNightBeforeBlockedAtom, access.isNightBeforeBlocked);
+
+  // Android 13+ reports one refusal in the same way as never having been asked.
+  const { notifPermission } = app.store.get(settingsAtom);
+  const wasAsked = notifPermission !== 'unknown';
+  const permission = access.permission === 'unknown' && wasAsked ? 'denied' : access.permission;
+  if (permission !== notifPermission) await saveSettings(app, { notifPermission: permission });
 }
 
 export async function requestNotificationPermission(app: App): Promise<void> {

@@ -28,8 +28,8 @@ async function refreshSelectedCity(app: App, trigger: RefreshTrigger): Promise<v
 
   // History follows the forecast, so that a failing backend does not get seven more requests.
   if (app.cacheVersion !== cacheVersion || store.get(refreshStatusAtom).failure) return;
-  const retriesFailedDates = isDue || trigger === 'open';
-  if (retriesFailedDates || store.get(historyStatusAtom) === 'idle') await refreshHistory(app);
+  const shouldRetryFailedDates = isDue || trigger === 'open';
+  if (shouldRetryFailedDates || store.get(historyStatusAtom) === 'idle') await refreshHistory(app);
 }
 
 async function refreshSavedCities(app: App, trigger: RefreshTrigger): Promise<void> {

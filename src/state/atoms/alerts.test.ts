@@ -64,3 +64,9 @@ test('coverage does not advance without a rebuild', async () => {
   await handleMinuteTick(app);
   expect(store.get(alertStatusAtom).coveredUntil).toBe(Date.parse('2026-05-05T12:00Z'));
 });
+
+test('coverage ends at the first night-before notice that is not scheduled', async () => {
+  const { store } = await openApp({ now: '2027-09-23T22:00+01:00', settings: { nightBeforeNoticeOn: true } });
+  // The sunrise of 26 September is 57 hours away.
+  expect(store.get(alertStatusAtom).coveredUntil).toBe(Date.parse('2027-09-25T21:00+01:00'));
+});

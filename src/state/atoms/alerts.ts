@@ -7,6 +7,7 @@ import { alertRecordsAtom, settingsAtom } from './stored.ts';
 
 export const areAlertsSupportedAtom = atom(true);
 export const hasExactAlarmsAtom = atom(true);
+export const isNightBeforeBlockedAtom = atom(false);
 export const lastRebuildAtom = atom<RebuildResult | null>(null);
 
 export const needsExactAlarmsAtom = atom(

@@ -76,7 +76,11 @@ async function readRecord<Data>(
   key: string,
   schema: v.GenericSchema<unknown, Data>,
 ): Promise<Data | null> {
-  const text = await app.ports.storage.getItem(key).catch(() => null);
+  app.unreadableKeys.delete(key);
+  const text = await app.ports.storage.getItem(key).catch(() => {
+    app.unreadableKeys.add(key);
+    return null;
+  });
   const record = decodeRecord(text, schema);
   // An invalid record is registered too, so that the next save removes or replaces it.
   app.savedRecords.set(key, record);

@@ -12,7 +12,7 @@ export function DescribedTouchable({ description, children, ...props }: Describe
   if (Platform.OS !== 'web') {
     return (
       <Touchable {...props} aria-label={description}>
-        {children}
+        <View aria-hidden>{children}</View>
       </Touchable>
     );
   }

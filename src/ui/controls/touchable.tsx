@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, type ColorName } from '../tokens.ts';
-import { createKeyboardProps } from './keyboard-props';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -20,10 +19,21 @@ export function Touchable({
   return (
     <Pressable
       {...props}
-      {...(['switch', 'radio', 'tab'].includes(role) ? createKeyboardProps({ ' ': onPress }) : null)}
+      {...(Platform.OS === 'web' && role !== 'button' && createSpaceKeyProps(onPress))}
       role={role}
       onPress={onPress}
       style={({ pressed }) => [style, pressed && { backgroundColor: colors[pressedColor] }]}
     />
   );
+}
+
+/** react-native-web activates only buttons with the space bar, and not switches, radio buttons or tabs. */
+function createSpaceKeyProps(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
 }

@@ -52,6 +52,7 @@ export function HistoryChart({ rows, description }: HistoryChartProps): ReactNod
           </View>
         ))}
         <View
+          testID="history-plot"
           {...INERT_PROPS}
           style={styles.plot}
           onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
@@ -65,7 +66,8 @@ export function HistoryChart({ rows, description }: HistoryChartProps): ReactNod
                 maxValue={100}
                 barWidth={barWidth}
                 minHeight={STUB_HEIGHT}
-                initialSpacing={dayGap / 2}
+                // BarChart applies this spacing twice.
+                initialSpacing={dayGap / 4}
                 endSpacing={0}
                 barInnerComponent={() => <View testID="history-bar" />}
                 frontColor="transparent"

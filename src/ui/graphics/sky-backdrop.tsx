@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { getBand } from '../../domain/scores/band.ts';
+import type { Band } from '../../domain/scores/band.ts';
 import { colors, spacing } from '../tokens.ts';
 import { Glow } from './glow.tsx';
 import { ILLUSTRATION_COLORS, SKY_PALETTES } from './sky-palette.ts';
@@ -11,14 +11,14 @@ const WIDTH = 358;
 const HEIGHT = 60;
 
 interface SkyBackdropProps {
-  /** The sky dims as the score falls. Without a score there is no sun. */
-  score: number | null;
+  /** The sky dims as the score falls. Null draws it without the sun. */
+  band: Band | null;
   children: ReactNode;
 }
 
 /** Puts `children` on the dark upper sky, above a horizon that blends into the card. */
-export function SkyBackdrop({ score, children }: SkyBackdropProps): ReactNode {
-  const { upperSky, lowerSky, hill, glowOpacity } = SKY_PALETTES[getBand(score ?? 0)];
+export function SkyBackdrop({ band, children }: SkyBackdropProps): ReactNode {
+  const { upperSky, lowerSky, hill, glowOpacity } = SKY_PALETTES[band ?? 'poor'];
   return (
     <View>
       <LinearGradient colors={upperSky} locations={[0, 0.65, 1]} style={styles.upperSky}>
@@ -31,7 +31,7 @@ export function SkyBackdrop({ score, children }: SkyBackdropProps): ReactNode {
         style={styles.horizon}
       >
         <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width="100%" height="100%" preserveAspectRatio="none">
-          {score !== null && (
+          {band !== null && (
             <>
               <G opacity={glowOpacity}>
                 <Glow color={ILLUSTRATION_COLORS.sunGlow} cx={196} cy={48} rx={90} ry={38} />

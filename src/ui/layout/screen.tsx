@@ -6,11 +6,17 @@ import { colors, sizes, spacing } from '../tokens.ts';
 import { SplitRow } from './row.tsx';
 import { useLayout } from './use-layout.ts';
 
-/** The root of a screen. It keeps its content clear of the status bar and of side notches. */
+/** The root of a screen. It keeps its content clear of system bars and notches. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <View role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+      ]}
+    >
       {children}
     </View>
   );

@@ -2,7 +2,7 @@ import { SCORE_82 } from '../../support/responses.ts';
 import { buildSky } from '../../support/sky-color-input.ts';
 
 /** Prediction 7 + 1.2 + 18 = 26, Soft Light 95, Dramatic Sky 11, Moody Street 61, photography 61. */
-export const SCORE_26 = { cloudPct: 88, visKm: 0.8, rainChancePct: 10, humidityPct: 95 };
+const SCORE_26 = { cloudPct: 88, visKm: 0.8, rainChancePct: 10, humidityPct: 95 };
 
 /** Each day has a foggy sunrise that scores 26 and a sunset that scores 82. */
 export const DEFAULT_WEATHER = {

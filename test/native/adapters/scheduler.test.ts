@@ -133,10 +133,25 @@ describe('access', () => {
     expect(permission).toBe(Platform.select({ android: 'denied', ios: 'granted' }));
   });
 
+  test('reports a blocked night-before channel, on Android only', async () => {
+    const { NONE, HIGH } = notifications.AndroidImportance;
+    notifications.getNotificationChannelAsync.mockImplementation(async (channelId) => ({
+      importance: channelId === 'nightBefore' ? NONE : HIGH,
+    }));
+
+    expect(await createScheduler().getAccess()).toMatchObject({
+      permission: 'granted',
+      isNightBeforeBlocked: Platform.OS === 'android',
+    });
+  });
+
   test('reports that exact alarms are not allowed', async () => {
     notifications.getExactAlarmPermissionsAsync.mockResolvedValue({ granted: false });
 
-    expect(await createScheduler().getAccess()).toEqual({ permission: 'granted', hasExactAlarms: false });
+    expect(await createScheduler().getAccess()).toMatchObject({
+      permission: 'granted',
+      hasExactAlarms: false,
+    });
   });
 
   test('creates the Android channels before prompting', async () => {

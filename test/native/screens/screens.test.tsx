@@ -1,11 +1,13 @@
 // One file, because Jest loads React Native and every screen again for each file.
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { snapshotsAtom } from '../../../src/state/atoms/stored.ts';
 import { TROMSO } from '../../support/cities.ts';
 import { SCORE_100 } from '../../support/responses.ts';
 import { preparePorts, pressControl, renderApp } from './render-app.tsx';
 
+const TAB_ROLE = Platform.select({ ios: 'button', android: 'tab' });
 const SUNSET_ALERT_TIMES = ['2027-09-23T18:33+01:00', '2027-09-24T18:33+01:00'].map(Date.parse);
 
 function expectAlertTimes({ scheduler }, expectedTimes) {
@@ -100,7 +102,7 @@ describe('Today', () => {
 test('Cities shows the selected city and the scores of a saved one', async () => {
   await renderApp(await preparePorts({ settings: { savedCities: [TROMSO] } }));
 
-  await pressControl('tab', 'Cities');
+  await pressControl(TAB_ROLE, 'Cities');
 
   expect(await screen.findByLabelText('Lisbon, Portugal, selected')).toBeVisible();
   expect(await screen.findByLabelText(/^Tromsø.*Sunset today at 19:33, 82/)).toBeVisible();
@@ -109,11 +111,14 @@ test('Cities shows the selected city and the scores of a saved one', async () =>
 describe('History', () => {
   beforeEach(async () => {
     await renderApp(await preparePorts());
-    await pressControl('tab', 'History');
+    await pressControl(TAB_ROLE, 'History');
   });
 
   test('shows 7 days and 14 bars', async () => {
     expect(await screen.findAllByLabelText(/Sunset 19:33, 82 of 100/)).toHaveLength(7);
+    await fireEvent(screen.getByTestId('history-plot'), 'layout', {
+      nativeEvent: { layout: { width: 286 } },
+    });
     expect(await screen.findAllByTestId('history-bar')).toHaveLength(14);
   });
 
@@ -154,9 +159,28 @@ describe('Settings', () => {
     const ports = await preparePorts({ settings: { ...settings, sunsetThreshold } });
     await renderApp(ports, '/settings');
 
-    await fireEvent(await screen.findByLabelText('Sunset threshold'), 'slidingComplete', newThreshold);
+    const slider = within(await screen.findByLabelText('Sunset threshold')).getByTestId('slider');
+    await fireEvent(slider, 'slidingComplete', newThreshold);
 
     await expectAlertTimes(ports, expectedTimes);
+  });
+
+  test('a screen reader steps the threshold by 5', async () => {
+    await renderApp(await preparePorts({ settings }), '/settings');
+    const slider = await screen.findByLabelText('Sunset threshold');
+
+    await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    await waitFor(() => expect(slider).toHaveAccessibilityValue({ text: '75' }));
+  });
+
+  test('warns when the night-before channel is blocked', async () => {
+    const ports = await preparePorts({ settings: { nightBeforeNoticeOn: true } });
+    ports.scheduler.access.isNightBeforeBlocked = true;
+
+    await renderApp(ports, '/settings');
+
+    expect(await screen.findByText("Night-before notices can't reach you")).toBeVisible();
   });
 
   test('a refused permission shows "Notifications off" and leaves the switch usable', async () => {
@@ -200,7 +224,7 @@ describe('a notification tap', () => {
 
     await act(() => ports.scheduler.tapNotification());
 
-    expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Today', selected: true })).toBeVisible();
   });
 
   test('that launched the app opens Today', async () => {
@@ -213,7 +237,7 @@ describe('a notification tap', () => {
 
     await renderApp(ports, '/settings');
 
-    expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Today', selected: true })).toBeVisible();
   });
 });
 
