@@ -8,7 +8,7 @@ import { runExpo } from './expo-cli.ts';
 
 const PLATFORMS = ['ios', 'android', 'web'];
 const CITY_LIST_MODULE = '/src/domain/cities/cities.generated.json';
-/** Every stand-in is in one of these directories. */
+/** Every fake is in one of these directories. */
 const NON_APP_MODULE_PATTERN = /^\/(bench|dev|scripts|server|test)\//;
 const MAX_STARTUP_GZIP_KB = 800;
 
@@ -50,7 +50,7 @@ function checkModules(platform: string, directory: string): void {
   assert(modules.includes(CITY_LIST_MODULE), `The ${platform} export lacks the city list.`);
   const nonAppModules = modules.filter((module) => NON_APP_MODULE_PATTERN.test(module));
   assert(nonAppModules.length === 0, `The ${platform} export contains ${nonAppModules.join(', ')}.`);
-  console.log(`${platform}: ${modules.length} modules, no stand-in`);
+  console.log(`${platform}: ${modules.length} modules, no fake`);
 }
 
 function checkWebStartup(webDirectory: string): void {

@@ -33,6 +33,9 @@ async function listSmallTargets(page) {
   );
 }
 
+// axe would otherwise measure the contrast of a toast while it fades.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const [name, openState] of Object.entries({ ...FULL_SCREENS, ...OTHER_STATES })) {
   test(`${name} has no axe violation and no target under 48 px`, async ({ app, page }) => {
     await openState(app);
