@@ -1,4 +1,3 @@
-import { getPeriodStart } from '../server/period.ts';
 import {
   DATASET_VARIABLES,
   FORECAST_DAY_COUNT,
@@ -9,6 +8,7 @@ import {
 import { createHourlySeries, type HourlySeries, type Variable } from '../server/weather/hourly-series.ts';
 import type { Coordinates } from '../src/domain/cities/city.ts';
 import { DAY_MS, HOUR_MS, type Instant } from '../src/domain/time/instant.ts';
+import { getPeriodStart } from '../src/domain/time/period.ts';
 import { getScene, type Scene } from './sample-source-scenes.ts';
 
 const HOUR_COUNT = (PAST_DAY_COUNT + FORECAST_DAY_COUNT) * 24;

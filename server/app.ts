@@ -1,5 +1,6 @@
 import { Hono, type HonoRequest } from 'hono';
 import { MINUTE_MS } from '../src/domain/time/instant.ts';
+import { getPeriodEnd, QUARTER_HOUR_MS } from '../src/domain/time/period.ts';
 import { ApiError, toApiError } from './api/api-error.ts';
 import {
   createCacheableResponse,
@@ -10,7 +11,6 @@ import {
 import { parseForecastQuery, parseHistoryQuery, type Query, type QueryParser } from './api/query.ts';
 import { createResponseCache } from './api/response-cache.ts';
 import type { BackendOptions } from './options.ts';
-import { getPeriodEnd, QUARTER_HOUR_MS } from './period.ts';
 import { createCityDemand } from './quota/city-demand.ts';
 import { createProviderQueue } from './quota/provider-queue.ts';
 import { createSeriesCache } from './weather/series-cache.ts';

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { City } from '../../src/domain/cities/city.ts';
 import type { Instant } from '../../src/domain/time/instant.ts';
-import { getPeriodStart, QUARTER_HOUR_MS } from '../period.ts';
+import { getPeriodStart, QUARTER_HOUR_MS } from '../../src/domain/time/period.ts';
 import type { EncodedBody } from './http-response.ts';
 import type { Query } from './query.ts';
 

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '../../src/domain/time/instant.ts';
-import { getPeriodEnd } from '../period.ts';
+import { getPeriodEnd } from '../../src/domain/time/period.ts';
 import type { Failure } from '../sources/source.ts';
 
 const PERIOD_MS = { day: DAY_MS, hour: HOUR_MS, minute: MINUTE_MS };

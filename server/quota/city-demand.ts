@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS, type Instant } from '../../src/domain/time/instant.ts';
-import { getPeriodEnd, getPeriodStart, QUARTER_HOUR_MS } from '../period.ts';
+import { getPeriodEnd, getPeriodStart, QUARTER_HOUR_MS } from '../../src/domain/time/period.ts';
 
 const EARLY_REQUEST_WINDOW_MS = 30 * SECOND_MS;
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Coordinates } from '../../src/domain/cities/city.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Instant } from '../../src/domain/time/instant.ts';
-import { getPeriodEnd } from '../period.ts';
+import { getPeriodEnd } from '../../src/domain/time/period.ts';
 import { OPEN_METEO_VARIABLES, parseOpenMeteoResponse } from './open-meteo-response.ts';
 import { readJsonBody } from './read-json-body.ts';
 import {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Instant } from '../src/domain/time/instant.ts';
+import { MINUTE_MS, type Instant } from './instant.ts';
 
 export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
