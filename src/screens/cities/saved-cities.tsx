@@ -16,10 +16,9 @@ import { SourceNotice, WeatherCredit } from '../shell/weather-credit.tsx';
 import { SavedCityRow } from './saved-city-row.tsx';
 
 export function SavedCities({ onSelect }: { onSelect: (city: City) => void }): ReactNode {
-  const comparison = useAtomValue(comparisonAtom);
+  const { kinds, rows } = useAtomValue(comparisonAtom);
   const metricNote = formatMetricNote(useAtomValue(alertMetricAtom));
   const { isNarrow } = useLayout();
-  const { kinds, rows } = comparison;
 
   if (rows.length === 0) {
     return (
@@ -29,6 +28,7 @@ export function SavedCities({ onSelect }: { onSelect: (city: City) => void }): R
     );
   }
 
+  const sharedDays = { sunrise: findSharedDay(rows, 'sunrise'), sunset: findSharedDay(rows, 'sunset') };
   return (
     <View>
       <TableRow
@@ -39,7 +39,7 @@ export function SavedCities({ onSelect }: { onSelect: (city: City) => void }): R
       >
         {(kind) => (
           <Text variant="small" color="soft">
-            {formatColumnHeading(kind, findSharedDay(rows, kind))}
+            {formatColumnHeading(kind, sharedDays[kind])}
           </Text>
         )}
       </TableRow>
@@ -47,7 +47,7 @@ export function SavedCities({ onSelect }: { onSelect: (city: City) => void }): R
         {rows.map((row, index) => (
           <Fragment key={row.forecast.city.id}>
             {index > 0 && <Divider />}
-            <SavedCityRow row={row} comparison={comparison} onSelect={onSelect} />
+            <SavedCityRow row={row} kinds={kinds} sharedDays={sharedDays} onSelect={onSelect} />
           </Fragment>
         ))}
       </Card>

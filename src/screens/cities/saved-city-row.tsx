@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { City } from '../../domain/cities/city.ts';
-import type { Comparison, ComparisonRow } from '../../domain/forecast/comparison.ts';
+import type { ComparisonRow } from '../../domain/forecast/comparison.ts';
 import { getDisplayedMetric } from '../../domain/forecast/metric.ts';
 import type { EventKind } from '../../domain/sun/sun-event.ts';
 import { refreshStatusByCityAtom } from '../../state/atoms/forecast.ts';
@@ -12,7 +12,6 @@ import {
   CITIES_TEXT,
   describeCityMatch,
   describeComparedEvent,
-  findSharedDay,
   formatComparedDay,
 } from '../../text/cities.ts';
 import { formatAbsentEvent, formatSlotName } from '../../text/event-name.ts';
@@ -30,11 +29,12 @@ import { StarButton } from './star-button.tsx';
 
 interface SavedCityRowProps {
   row: ComparisonRow;
-  comparison: Comparison;
+  kinds: readonly EventKind[];
+  sharedDays: Record<EventKind, string | null>;
   onSelect: (city: City) => void;
 }
 
-export function SavedCityRow({ row, comparison, onSelect }: SavedCityRowProps): ReactNode {
+export function SavedCityRow({ row, kinds, sharedDays, onSelect }: SavedCityRowProps): ReactNode {
   const { city, snapshot } = row.forecast;
   const now = useAtomValue(nowAtom);
   const metric = useAtomValue(alertMetricAtom);
@@ -44,7 +44,7 @@ export function SavedCityRow({ row, comparison, onSelect }: SavedCityRowProps): 
 
   const description = [
     describeCityMatch({ city, destination: null }, isSelected),
-    ...comparison.kinds.map((kind) => describeComparedEvent(row, kind, metric, format.clockFormat)),
+    ...kinds.map((kind) => describeComparedEvent(row, kind, metric, format.clockFormat)),
   ].join('. ');
 
   return (
@@ -56,18 +56,8 @@ export function SavedCityRow({ row, comparison, onSelect }: SavedCityRowProps): 
           onPress={() => onSelect(city)}
           style={styles.city}
         >
-          <TableRow
-            hasLongLabel
-            label={<CityLabel city={city} isSelected={isSelected} />}
-            columns={comparison.kinds}
-          >
-            {(kind) => (
-              <ComparedEvent
-                row={row}
-                kind={kind}
-                hasSharedDay={findSharedDay(comparison.rows, kind) !== null}
-              />
-            )}
+          <TableRow hasLongLabel label={<CityLabel city={city} isSelected={isSelected} />} columns={kinds}>
+            {(kind) => <ComparedEvent row={row} kind={kind} hasSharedDay={sharedDays[kind] !== null} />}
           </TableRow>
         </DescribedTouchable>
         <StarButton city={city} />
