@@ -185,3 +185,11 @@ test.describe('in Tromsø', () => {
     await expect(app.photoScore).toBeHidden();
   });
 });
+
+test('a polar city with no forecast says so beside "No sunrise today"', async ({ app, device }) => {
+  await device.disconnectNetwork();
+
+  await app.open({ city: TROMSO, time: '2026-12-21T10:00+01:00' });
+
+  await expect(app.focusCard).toContainText(/No sunrise today.*No forecast yet\. Connect to load\./);
+});

@@ -30,7 +30,7 @@ export function FocusCard({ slot, forecast, isLoading }: FocusCardProps): ReactN
   const now = useAtomValue(nowAtom);
   const format = useTimeFormat(forecast);
   const { event } = slot;
-  if (!event) return <PolarCard slot={slot} forecast={forecast} />;
+  if (!event) return <PolarCard slot={slot} forecast={forecast} isLoading={isLoading} />;
 
   const [digits, period] = formatTime(event.time, format).split(' ');
   return (
@@ -81,7 +81,7 @@ function ReasonLine({
   return <Text>{hasWeatherFor(forecast, event.date) ? TODAY_TEXT.noWeather : TODAY_TEXT.noForecast}</Text>;
 }
 
-function PolarCard({ slot, forecast }: Omit<FocusCardProps, 'isLoading'>): ReactNode {
+function PolarCard({ slot, forecast, isLoading }: FocusCardProps): ReactNode {
   const isNight = isPolarNight(forecast.city, slot.date, forecast.utcOffsets);
   return (
     <Card testID="focus-card" isFullBleed>
@@ -90,6 +90,7 @@ function PolarCard({ slot, forecast }: Omit<FocusCardProps, 'isLoading'>): React
       </SkyBackdrop>
       <View style={styles.details}>
         <Text color="soft">{isNight ? TODAY_TEXT.polarNight : TODAY_TEXT.polarDay}</Text>
+        {!isLoading && !hasWeatherFor(forecast, slot.date) && <Text>{TODAY_TEXT.noForecast}</Text>}
       </View>
     </Card>
   );
